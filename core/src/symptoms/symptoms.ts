@@ -1,0 +1,31 @@
+import type { Severity, SideEffect } from '../records/dailyLogs';
+
+export const COMMON_SYMPTOMS = [
+  'nausea',
+  'constipation',
+  'fatigue',
+  'heartburn',
+  'headache',
+  'vomiting',
+  'diarrhea',
+  'stomach pain',
+  'bloating',
+  'burping',
+  'dizziness',
+  'injection-site reaction',
+];
+
+export const SEVERITY_NAMES: Record<Severity, string> = { 1: 'Mild', 2: 'Medium', 3: 'Strong' };
+
+/** Returns the same key for spellings of `symptom` that differ only in case or spacing. */
+export function getSymptomKey(symptom: string): string {
+  return symptom.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+export function getSymptomName(symptom: string): string {
+  return symptom.charAt(0).toUpperCase() + symptom.slice(1);
+}
+
+export function getSideEffectId({ date, symptom }: Pick<SideEffect, 'date' | 'symptom'>): string {
+  return `${date}:${getSymptomKey(symptom)}`;
+}
