@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { SERVER_DIRECTORY } from '../paths';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const MIGRATION_LOCK_ID = 1;
+
+export function connectDatabase(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void,
+): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A dropped connection emits `error` on the pool if idle, and on the client if checked out.
+  // Without a listener, either event terminates the process.
+  pool.on('error', onConnectionError);
+  pool.on('connect', (client) => client.on('error', onConnectionError));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Applies pending migrations under an advisory lock, so that instances can start together. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const client = await database.$client.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await migrate(drizzle(client), { migrationsFolder: path.join(SERVER_DIRECTORY, 'migrations') });
+  } finally {
+    // Destroying the connection releases the lock.
+    client.release(true);
+  }
+}

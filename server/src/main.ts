@@ -1,0 +1,46 @@
+import closeWithGrace from 'close-with-grace';
+import { buildApp } from './app';
+import { createSmtpMailer } from './auth/mailer';
+import { createStoreClients } from './billing/storeClients';
+import { ConfigError, readConfig } from './config';
+import { connectDatabase, migrateDatabase } from './db/database';
+import { createLogger } from './logger';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+async function startServer(): Promise<void> {
+  const config = readConfig(process.env);
+  const logger = createLogger('info');
+  const database = connectDatabase(config.DATABASE_URL, (error) =>
+    logger.error({ err: error }, 'database connection lost'),
+  );
+  const app = buildApp({
+    database,
+    logger,
+    authSecret: config.AUTH_SECRET,
+    mediaDirectory: config.MEDIA_DIRECTORY,
+    getNow: () => new Date(),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    contactAddress: config.MAIL_FROM,
+    storeClients: createStoreClients(process.env),
+    trustedProxies: config.TRUSTED_PROXIES,
+  });
+
+  await migrateDatabase(database).catch((cause: unknown) => {
+    throw new Error('Could not connect to and migrate the database in DATABASE_URL', { cause });
+  });
+  await app.listen({ host: config.HOST, port: config.PORT });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
+    if (err) logger.fatal({ err }, 'uncaught error');
+    await app.close();
+    await database.$client.end();
+  });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}
