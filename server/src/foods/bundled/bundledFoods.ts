@@ -1,0 +1,47 @@
+import type { FoodEntry } from '../foodEntry';
+import { findClosestName } from './closestName';
+import { readEverydayFoods } from './everydayFoods';
+import { buildFoodSearch, MATCH_MODES } from './foodSearch';
+import { buildNameIndex, type NameIndex } from './nameIndex';
+import { readSr28Foods } from './sr28';
+import { splitWords } from './tokens';
+
+const MAX_RESULT_COUNT = 20;
+
+export interface BundledFoods {
+  /** Matches prefixes, or else misspellings. Everyday foods precede SR28 foods. */
+  search: (query: string) => FoodEntry[];
+  /** Returns the one food that `name` denotes, or undefined rather than a guess. */
+  findConfidentMatch: (name: string) => FoodEntry | undefined;
+  everydayNames: NameIndex;
+}
+
+export function loadBundledFoods(): BundledFoods {
+  const sr28Foods = readSr28Foods();
+  const everydayFoods = readEverydayFoods(sr28Foods);
+  const everydayNames = buildNameIndex(everydayFoods);
+  const searchEveryday = buildFoodSearch(
+    everydayFoods.flatMap((food) => [food.name, ...food.aliases].map((name) => ({ name, food }))),
+  );
+  const searchSr28 = buildFoodSearch(
+    [...sr28Foods.values()].map((food) => ({ name: food.name, food })),
+  );
+
+  return {
+    everydayNames,
+    search(query) {
+      for (const mode of [MATCH_MODES.prefix, MATCH_MODES.fuzzy]) {
+        const foods = new Set([...searchEveryday(query, mode), ...searchSr28(query, mode)]);
+        if (foods.size > 0) return [...foods].slice(0, MAX_RESULT_COUNT);
+      }
+      return [];
+    },
+    findConfidentMatch(name) {
+      const words = splitWords(name);
+      return (
+        everydayNames.findByWords(words) ??
+        findClosestName(words, searchSr28(name, MATCH_MODES.exact))
+      );
+    },
+  };
+}
