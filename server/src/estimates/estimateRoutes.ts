@@ -53,6 +53,10 @@ export function registerEstimateRoutes(
   scope: RouteScope,
   context: BillingContext & { estimators: Estimators },
 ): void {
+  if (!context.estimators.photo) {
+    scope.log.warn('VISION_MODEL_URL is not set, so meal photos get no estimate');
+  }
+
   scope.post(
     '/estimate',
     { bodyLimit: MAX_JSON_BODY_BYTES, schema: { response: { 200: estimateSchema } } },
