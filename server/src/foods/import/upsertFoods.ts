@@ -1,0 +1,31 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Database } from '../../db/database';
+import { foods } from '../../db/schema/foods';
+import type { FoodRow } from './sourceFood';
+
+const INCOMING_VALUES = Object.fromEntries(
+  Object.keys(getTableColumns(foods)).map((key) => [
+    key,
+    sql`excluded.${sql.identifier(toSnakeCase(key))}`,
+  ]),
+);
+
+/** PostgreSQL rejects an upsert that contains one key twice. */
+function keepLatestRevisions(rows: FoodRow[]): FoodRow[] {
+  const sortedRows = rows.toSorted((first, second) => first.revision - second.revision);
+  return [...new Map(sortedRows.map((row) => [`${row.source}:${row.code}`, row])).values()];
+}
+
+/** Stores `rows` in one statement. A stored row that is newer or identical is not rewritten. */
+export async function upsertFoods(database: Database, rows: FoodRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  await database
+    .insert(foods)
+    .values(keepLatestRevisions(rows))
+    .onConflictDoUpdate({
+      target: [foods.code, foods.source],
+      set: INCOMING_VALUES,
+      setWhere: sql`excluded.revision >= ${foods.revision} and excluded is distinct from ${foods}`,
+    });
+}
