@@ -5,7 +5,7 @@ import { HttpError } from '../http/errors';
 import type { Estimator } from './estimator';
 
 /** Just under the app's 20 s timeout, so that the app still receives the failure. */
-const ESTIMATE_TIMEOUT_MS = 19_000;
+export const ESTIMATE_TIMEOUT_MS = 19_000;
 
 /**
  * Returns a signal that aborts on timeout or when the response closes, as it does on disconnect.
