@@ -1,3 +1,5 @@
+import type { Store } from '../api/billing';
+
 export const PLAN_IDS = ['weekly', 'yearly'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
@@ -5,4 +7,9 @@ export type PlanId = (typeof PLAN_IDS)[number];
 export const PRODUCT_IDS: Record<PlanId, string> = {
   weekly: 'weektide_weekly',
   yearly: 'weektide_yearly',
+};
+
+export const MANAGE_SUBSCRIPTION_URLS: Record<Store, string> = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
 };

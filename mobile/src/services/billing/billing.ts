@@ -1,6 +1,11 @@
-import { PLAN_IDS, PRODUCT_IDS, type PlanId } from '@weektide/core/account/subscriptionPlans';
+import {
+  MANAGE_SUBSCRIPTION_URLS,
+  PLAN_IDS,
+  PRODUCT_IDS,
+  type PlanId,
+} from '@weektide/core/account/subscriptionPlans';
 import type { Account } from '@weektide/core/api/account';
-import type { PurchaseRequest, Store } from '@weektide/core/api/billing';
+import type { PurchaseRequest } from '@weektide/core/api/billing';
 import { errorResponseSchema } from '@weektide/core/api/error';
 import type { StoreClient, StoreProduct, StorePurchase } from './storeClient';
 
@@ -46,11 +51,6 @@ interface BillingDependencies {
   /** `GET /account`. */
   getAccount: () => Promise<Account>;
 }
-
-const MANAGE_SUBSCRIPTION_URLS: Record<Store, string> = {
-  apple: 'https://apps.apple.com/account/subscriptions',
-  google: 'https://play.google.com/store/account/subscriptions',
-};
 
 const FAILURES_BY_ERROR_CODE: Partial<Record<string, BillingFailure>> = {
   purchase_invalid: 'refused',
