@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
+import type { Readable, Transform } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { JSONParser, type ParsedElementInfo } from '@streamparser/json-node';
 import splitLines from 'split2';
@@ -16,7 +16,7 @@ const MAX_LINE_LENGTH = 20_000_000;
 type SourceFoods = AsyncGenerator<SourceFood | null>;
 
 async function* readUsdaJson(input: Readable): SourceFoods {
-  const elements: AsyncIterable<ParsedElementInfo> = input.compose(
+  const elements: AsyncIterable<ParsedElementInfo> = input.compose<Transform>(
     new JSONParser({ paths: ['$.SurveyFoods.*', '$.BrandedFoods.*'], keepStack: false }),
   );
   for await (const { value, stack } of elements) {
@@ -45,7 +45,9 @@ function parseOpenFoodFactsLine(line: string): SourceFood | null {
 }
 
 async function* readOpenFoodFactsLines(input: Readable): SourceFoods {
-  const lines: AsyncIterable<string> = input.compose(splitLines({ maxLength: MAX_LINE_LENGTH }));
+  const lines: AsyncIterable<string> = input.compose<Transform>(
+    splitLines({ maxLength: MAX_LINE_LENGTH }),
+  );
   for await (const line of lines) {
     const trimmedLine = line.trim();
     if (trimmedLine) yield parseOpenFoodFactsLine(trimmedLine);
@@ -60,7 +62,7 @@ export function readDownload(filePath: string): SourceFoods {
     case '.json':
       return readUsdaJson(createReadStream(filePath));
     case '.gz':
-      return readOpenFoodFactsLines(createReadStream(filePath).compose(createGunzip()));
+      return readOpenFoodFactsLines(createReadStream(filePath).compose<Transform>(createGunzip()));
     case '.jsonl':
       return readOpenFoodFactsLines(createReadStream(filePath));
     default:

@@ -1,0 +1,50 @@
+import type { Database } from '../db/database';
+import type { BundledFoods } from './bundled/bundledFoods';
+import type { FoodCatalog } from './foodEntry';
+import { findImportedProduct, removeDuplicateNames, searchImportedFoods } from './importedFoods';
+import { readPackagedFoods } from './packagedFoods';
+import { buildSearchTerms, parseQuery } from './searchTerms';
+
+const MAX_RESULT_COUNT = 30;
+/** For each of the bundled and starter tables, so that neither hides the imported foods. */
+const MAX_TABLE_RESULT_COUNT = 10;
+const PROMOTED_RESULT_COUNT = 3;
+
+export function createFoodCatalog(database: Database, bundledFoods: BundledFoods): FoodCatalog {
+  const packagedFoodsByGtin = readPackagedFoods();
+  const packagedIndex = [...packagedFoodsByGtin.values()].map((food) => ({
+    food,
+    terms: buildSearchTerms(food.name),
+  }));
+
+  return {
+    async findByBarcode(gtin) {
+      // An import is more recent than the starter set, but may lack the serving.
+      const imported = await findImportedProduct(database, gtin);
+      return imported?.portions.length ? imported : (packagedFoodsByGtin.get(gtin) ?? imported);
+    },
+
+    async searchFoods(query) {
+      const { prefixes } = parseQuery(query);
+      if (prefixes.length === 0) return [];
+      const isMatch = (terms: string[]): boolean =>
+        prefixes.every((prefix) => terms.includes(prefix));
+
+      const bundled = bundledFoods.search(query);
+      const packaged = packagedIndex.filter(({ terms }) => isMatch(terms)).map(({ food }) => food);
+      const others = [
+        ...packaged.slice(0, MAX_TABLE_RESULT_COUNT),
+        ...(await searchImportedFoods(database, query)),
+      ];
+      // Bundled foods lead, unless they matched only by alias or as a misspelling ("quest", queso).
+      const hasBundledName = bundled.some(({ name }) => isMatch(buildSearchTerms(name)));
+      const promotedCount = hasBundledName ? 0 : PROMOTED_RESULT_COUNT;
+      return removeDuplicateNames([
+        ...others.slice(0, promotedCount),
+        ...bundled.slice(0, MAX_TABLE_RESULT_COUNT),
+        ...others.slice(promotedCount),
+        ...bundled.slice(MAX_TABLE_RESULT_COUNT),
+      ]).slice(0, MAX_RESULT_COUNT);
+    },
+  };
+}
