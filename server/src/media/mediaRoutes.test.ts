@@ -160,6 +160,18 @@ test('a form without its closing boundary gets 400', async () => {
   expect(response.statusCode).toBe(400);
 });
 
+test('an upload whose connection drops stores nothing, and its retry succeeds', async () => {
+  const upload = startUpload();
+  upload.write(Buffer.concat([jpeg], FIVE_MB), () => upload.destroy());
+  await once(upload, 'error');
+
+  await uploadPhoto(user, { photoKey });
+
+  expect(await findMediaPaths(server, user.userId + path.sep)).toEqual([
+    path.join(user.userId, `${photoKey}.jpg`),
+  ]);
+});
+
 test('a JSON body gets 400', async () => {
   const response = await user.request('POST', '/media', { photoKey });
 
