@@ -4,11 +4,12 @@ import type { Database } from '../../db/database';
 import { foods } from '../../db/schema/foods';
 import type { FoodRow } from './sourceFood';
 
+const COLUMNS = Object.entries(getTableColumns(foods));
+const COLUMN_DEFINITIONS = sql.raw(
+  COLUMNS.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', '),
+);
 const INCOMING_VALUES = Object.fromEntries(
-  Object.keys(getTableColumns(foods)).map((key) => [
-    key,
-    sql`excluded.${sql.identifier(toSnakeCase(key))}`,
-  ]),
+  COLUMNS.map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
 );
 
 /** PostgreSQL rejects an upsert that contains one key twice. */
@@ -19,10 +20,11 @@ function keepLatestRevisions(rows: FoodRow[]): FoodRow[] {
 
 /** Stores `rows` in one statement. A stored row that is newer or identical is not rewritten. */
 export async function upsertFoods(database: Database, rows: FoodRow[]): Promise<void> {
-  if (rows.length === 0) return;
+  // One JSON parameter, because Drizzle takes longer to bind each value than PostgreSQL to store it.
+  const json = JSON.stringify(keepLatestRevisions(rows));
   await database
     .insert(foods)
-    .values(keepLatestRevisions(rows))
+    .select(sql`select * from jsonb_to_recordset(${json}) as incoming(${COLUMN_DEFINITIONS})`)
     .onConflictDoUpdate({
       target: [foods.code, foods.source],
       set: INCOMING_VALUES,
