@@ -1,0 +1,20 @@
+import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { foldText } from './text';
+
+/** 19:15, 19:15:30.482, 19h15, 7.15 pm, 7 p.m. */
+const TIME = /^(\d{1,2})(?:[:.h](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m\.?)?$/;
+
+/** Returns the milliseconds from midnight to the time in `cell`, or null if it holds no time. */
+export function parseTime(cell: string): number | null {
+  const [, hourText, minuteText, secondText, period] = TIME.exec(foldText(cell)) ?? [];
+  if (minuteText === undefined && period === undefined) return null;
+
+  const writtenHour = Number(hourText);
+  const minute = Number(minuteText ?? 0);
+  const second = Number(secondText ?? 0);
+  if (writtenHour > 23 || minute > 59 || second > 59) return null;
+
+  const isTwelveHour = period !== undefined && writtenHour <= 12;
+  const hour = isTwelveHour ? (writtenHour % 12) + (period === 'p' ? 12 : 0) : writtenHour;
+  return hour * millisecondsInHour + minute * millisecondsInMinute + second * millisecondsInSecond;
+}

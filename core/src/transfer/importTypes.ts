@@ -1,0 +1,52 @@
+import type { WeightUnit } from '../records/profile';
+import type { LogType, RecordType, StoredRecord } from '../records/recordTypes';
+
+export type TypedRecord<Types extends RecordType = RecordType> = {
+  [Type in Types]: StoredRecord<Type> & { type: Type };
+}[Types];
+
+export type LogRecord = TypedRecord<LogType>;
+
+/** A log record before it has an id. */
+export type LogEntry = { [Type in LogType]: Omit<TypedRecord<Type>, 'id'> }[LogType];
+
+export const DATE_ORDERS = ['month-first', 'day-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** An answer applies only where the file itself leaves the point open. */
+export interface ImportAnswers {
+  weightUnit?: WeightUnit;
+  dateOrder?: DateOrder;
+}
+
+export interface ImportQuestion {
+  key: keyof ImportAnswers;
+  /** The first ambiguous cell. */
+  example: string;
+}
+
+/** Receives a fraction from 0 to 1. It is awaited, so it can yield to the UI or throw to cancel. */
+export type ProgressListener = (fraction: number) => Promise<void> | void;
+
+export interface ImportOptions {
+  now: Date;
+  timeZone: string;
+  answers: ImportAnswers;
+  onProgress?: ProgressListener;
+}
+
+export interface SkippedRow {
+  /** Such as "Line 4" or "weight.csv, line 4". */
+  location: string;
+  reason: string;
+}
+
+export interface ImportContent {
+  records: LogRecord[];
+  skippedRows: SkippedRow[];
+}
+
+export type ImportResult =
+  | ({ status: 'ready' } & ImportContent)
+  | { status: 'question'; question: ImportQuestion }
+  | { status: 'refused'; message: string };

@@ -1,0 +1,82 @@
+import type { LogType } from '../../records/recordTypes';
+import { RowError } from '../importErrors';
+import type { LogEntry } from '../importTypes';
+import type { CsvRow } from '../table/csvRows';
+import { getCell, type Table } from '../table/readTable';
+import { readDoses } from './readDoses';
+import { readMeal } from './readMeal';
+import { readRowDate } from './readRowDate';
+import { readSideEffect } from './readSideEffect';
+import { readWater } from './readWater';
+import { readWeight } from './readWeight';
+import type { DatedRow, RowContext } from './rowContext';
+import { findRatingColumns, readRating } from './symptomRatings';
+
+const TRUE_VALUE = /^(1([.,]0+)?|true|yes|y|x)$/i;
+
+/** Throws a RowError to skip its own entries. The row's other readers still run. */
+type EntryReader = (row: DatedRow, context: RowContext) => LogEntry[];
+
+const ENTRY_READERS: Record<LogType, EntryReader> = {
+  dose: readDoses,
+  meal: readMeal,
+  sideEffect: readSideEffect,
+  water: readWater,
+  weight: readWeight,
+};
+
+export interface RowResult {
+  location: string;
+  timeMs: number | null;
+  entries: LogEntry[];
+  skipReasons: string[];
+}
+
+function checkRow(row: CsvRow, { header, columns }: Table): void {
+  if (row.hasUnclosedQuote) {
+    throw new RowError(`A quotation mark isn’t closed, so this runs on to line ${row.lastLine}.`);
+  }
+  if (row.cells.slice(header.length).some((cell) => cell.trim() !== '')) {
+    throw new RowError('There are more values than columns. Look for a stray comma.');
+  }
+  if (TRUE_VALUE.test(getCell(row, columns.deleted))) {
+    throw new RowError('This was deleted in the other app.');
+  }
+}
+
+/** Returns the result of `read`. If it throws a RowError, appends to `skipReasons` and returns null. */
+function catchRowError<Result>(skipReasons: string[], read: () => Result): Result | null {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof RowError)) throw error;
+    skipReasons.push(error.message);
+    return null;
+  }
+}
+
+export function createRowReader(table: Table, context: RowContext): (row: CsvRow) => RowResult {
+  const readers: EntryReader[] = [
+    ...table.logTypes.map((logType) => ENTRY_READERS[logType]),
+    ...findRatingColumns(table).map(
+      (column) => (row: DatedRow) => readRating(row, column, context),
+    ),
+  ];
+  const linePrefix = table.fileName === null ? 'Line' : `${table.fileName}, line`;
+
+  return (row) => {
+    const location = `${linePrefix} ${row.line}`;
+    const skipReasons: string[] = [];
+    const datedRow = catchRowError(skipReasons, () => {
+      checkRow(row, table);
+      return readRowDate(row, context);
+    });
+    if (!datedRow) return { location, timeMs: null, entries: [], skipReasons };
+
+    const entries = readers.flatMap(
+      (read) => catchRowError(skipReasons, () => read(datedRow, context)) ?? [],
+    );
+    if (entries.length + skipReasons.length === 0) skipReasons.push('There is nothing to import.');
+    return { location, timeMs: datedRow.timeMs, entries, skipReasons };
+  };
+}

@@ -1,0 +1,36 @@
+import { toEpochDay } from '../../calendar/calendarDate';
+import { getCalendarDate } from '../../calendar/timeZone';
+import { findThousandsMarks } from '../cells/quantity';
+import type { ImportOptions } from '../importTypes';
+import { resolveDateOrder } from '../questions';
+import { getCell, type Table } from '../table/readTable';
+import { createZoneConverter } from '../zoneConverter';
+import { createRowReader, type RowResult } from './readRow';
+import type { RowContext } from './rowContext';
+
+const ROWS_PER_BATCH = 1000;
+
+function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions): RowContext {
+  const { columns, commentUnit, rows } = table;
+  const amountColumn = table.logTypes.includes('water') ? columns.water : columns.energy;
+  return {
+    columns,
+    commentUnit,
+    todayEpochDay: toEpochDay(getCalendarDate(now, timeZone)),
+    timeZone,
+    zones: createZoneConverter(),
+    dateOrder: resolveDateOrder(table, answers.dateOrder),
+    weightUnit: answers.weightUnit,
+    thousandsMarks: findThousandsMarks(rows.map((row) => getCell(row, amountColumn))),
+  };
+}
+
+export async function readRows(table: Table, options: ImportOptions): Promise<RowResult[]> {
+  const readRow = createRowReader(table, buildRowContext(table, options));
+  const results: RowResult[] = [];
+  for (let start = 0; start < table.rows.length; start += ROWS_PER_BATCH) {
+    results.push(...table.rows.slice(start, start + ROWS_PER_BATCH).map(readRow));
+    await options.onProgress?.(results.length / table.rows.length);
+  }
+  return results;
+}

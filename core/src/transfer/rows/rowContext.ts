@@ -1,0 +1,27 @@
+import type { CalendarDate } from '../../calendar/calendarDate';
+import type { WeightUnit } from '../../records/profile';
+import type { DecimalMark } from '../cells/quantity';
+import type { DateOrder } from '../importTypes';
+import type { CsvRow } from '../table/csvRows';
+import type { Table } from '../table/readTable';
+import type { ZoneConverter } from '../zoneConverter';
+
+/** Everything that is worked out once for all the rows of a table. */
+export interface RowContext extends Pick<Table, 'columns' | 'commentUnit'> {
+  todayEpochDay: number;
+  timeZone: string;
+  zones: ZoneConverter;
+  dateOrder: DateOrder;
+  weightUnit?: WeightUnit;
+  /** Those of the energy or water column. No other quantity reaches 1,000. */
+  thousandsMarks: DecimalMark[];
+}
+
+export interface DatedRow extends CsvRow {
+  /** The date that the user saw. */
+  date: CalendarDate;
+  /** The local time in milliseconds from midnight, or null if the row has none. */
+  timeMs: number | null;
+  /** Null unless the row gives its offset from UTC. */
+  instantMs: number | null;
+}

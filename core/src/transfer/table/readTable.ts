@@ -1,0 +1,82 @@
+import type { LogType } from '../../records/recordTypes';
+import { findUnit, type Unit } from '../cells/quantity';
+import { FileError } from '../importErrors';
+import type { ProgressListener } from '../importTypes';
+import type { TextFile } from '../unpackFile';
+import { listLogTypes, mapColumns, type Column, type Columns } from './columns';
+import { parseCsvRows, type CsvRow } from './csvRows';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LENGTH = 16 * 1024;
+const HEADER_SEARCH_ROW_COUNT = 20;
+/** Libra's "#Units: kg". */
+const UNIT_COMMENT = /\bunits?\W{1,3}([a-z]+)/i;
+const PLACEHOLDER = /^(n\/?a|nan|null|none|[-–—]+)$/i;
+
+export interface Table {
+  fileName: string | null;
+  header: string[];
+  columns: Columns;
+  logTypes: LogType[];
+  /** The unit named above the header. */
+  commentUnit?: Unit;
+  /** The rows below the header. */
+  rows: CsvRow[];
+}
+
+interface Layout extends Omit<Table, 'fileName' | 'rows'> {
+  delimiter: string;
+  headerIndex: number;
+}
+
+/** Returns the trimmed cell, or '' if the column is absent or the cell is a placeholder. */
+export function getCell(row: CsvRow, column: Column | undefined): string {
+  const cell = column && row.cells[column.index]?.trim();
+  return !cell || PLACEHOLDER.test(cell) ? '' : cell;
+}
+
+/** The delimiter is the one that yields a header: a title or comment line misleads a guess. */
+async function findLayout(text: string): Promise<Layout | null> {
+  for (const delimiter of DELIMITERS) {
+    const rows = await parseCsvRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter);
+    let commentUnit: Unit | undefined;
+
+    for (const [headerIndex, { cells }] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+      const columns = cells.length > 1 ? mapColumns(cells) : {};
+      const logTypes = listLogTypes(cells, columns);
+      if (logTypes.length > 0) {
+        return { delimiter, headerIndex, header: cells, columns, logTypes, commentUnit };
+      }
+      commentUnit ??= findUnit(UNIT_COMMENT.exec(cells.join(' '))?.[1] ?? '');
+    }
+  }
+  return null;
+}
+
+/** Reading on past a second header would take its columns, such as steps, for those of the first. */
+function checkSingleTable(rows: CsvRow[], { header, columns }: Layout): void {
+  const dateIndex = columns.date?.index ?? 0;
+  const otherHeader = rows.find(
+    ({ cells }) => cells[dateIndex] === header[dateIndex] && cells.join('') !== header.join(''),
+  );
+  if (otherHeader) {
+    throw new FileError(
+      `A second table starts on line ${otherHeader.line}. Export or save one table at a time.`,
+    );
+  }
+}
+
+/** Returns null if `file` has no header row that names a date and something to import. */
+export async function readTable(
+  file: TextFile,
+  onProgress: ProgressListener,
+): Promise<Table | null> {
+  const text = file.text.replace(/\r\n?/g, '\n');
+  const layout = await findLayout(text);
+  if (!layout) return null;
+
+  const rows = await parseCsvRows(text, layout.delimiter, onProgress);
+  const dataRows = rows.slice(layout.headerIndex + 1);
+  checkSingleTable(dataRows, layout);
+  return { ...layout, fileName: file.name, rows: dataRows };
+}
