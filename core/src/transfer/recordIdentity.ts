@@ -42,7 +42,7 @@ export function assignIds(entries: LogEntry[]): LogRecord[] {
     return `${prefix}-${occurrenceIndex}`;
   }
 
-  return entries.map((entry) => ({ ...entry, id: findDailyId(entry) ?? createEventId(entry) }));
+  return entries.map((entry) => ({ id: findDailyId(entry) ?? createEventId(entry), ...entry }));
 }
 
 function getRecordKey({ type, id }: LogRecord): string {

@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute, secondsInDay } from 'date-fns/constants';
+import { millisecondsInMinute, secondsInDay } from 'date-fns/constants';
 import type { DateOrder } from '../importTypes';
 import { parseEpochDay } from './date';
 import { foldText } from './text';

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Dose } from '../../records/medication';
 import { parseTime } from '../cells/time';
-import { quoteCell, RowError } from '../importErrors';
+import { catchRowError, quoteCell, RowError } from '../importErrors';
 import type { LogEntry } from '../importTypes';
 import { getCell } from '../table/readTable';
 import { parseSite, readMedication } from './readMedication';
@@ -38,7 +38,7 @@ function readDose(row: DatedRow, context: RowContext): Dose {
   const description = `${getCell(row, columns.medication)} ${getCell(row, columns.dose)} ${unit}`;
   const siteCell = getCell(row, columns.site);
   const formHint = `${getCell(row, columns.form)} ${siteCell}`;
-  const medication = readMedication(description.trim(), formHint);
+  const { drug, form, productId, doseMg } = readMedication(description.trim(), formHint);
 
   const timeZone = getCell(row, columns.timeZone) || context.timeZone;
   if (!context.zones.isValidZone(timeZone)) {
@@ -46,18 +46,21 @@ function readDose(row: DatedRow, context: RowContext): Dose {
   }
 
   return {
-    ...medication,
+    drug,
+    form,
+    productId,
+    doseMg,
     takenAt: new Date(readInstantMs(row, timeZone, context)).toISOString(),
     date: row.date,
     timeZone,
-    site: medication.form === 'tablet' ? null : parseSite(siteCell),
+    site: form === 'tablet' ? null : parseSite(siteCell),
   };
 }
 
-export function readDoses(row: DatedRow, context: RowContext): LogEntry[] {
+export function readDoses(row: DatedRow, context: RowContext, skipReasons: string[]): LogEntry[] {
   const doses = splitIntoShots(row, context)
     .filter((shot) => getCell(shot, context.columns.medication) !== '')
-    .map((shot) => readDose(shot, context));
+    .flatMap((shot) => catchRowError(skipReasons, () => readDose(shot, context)) ?? []);
 
   // A shot that is repeated exactly within a row was taken once.
   const distinctDoses = new Map(doses.map((dose) => [JSON.stringify(dose), dose]));

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, MEAL_KCAL_RANGE, NUTRIENT_G_RANGE } from '../../record
 import { foldText, parseSingleLine } from '../cells/text';
 import { RowError } from '../importErrors';
 import type { LogEntry } from '../importTypes';
-import { getCell } from '../table/readTable';
+import { getCell, getTextCell } from '../table/readTable';
 import { formatClockTime } from '../zoneConverter';
 import { readQuantity, requireInRange, type QuantityRule } from './readQuantity';
 import type { DatedRow, RowContext } from './rowContext';
@@ -48,7 +48,7 @@ export function readMeal(row: DatedRow, context: RowContext): LogEntry[] {
   if (slotName === 'exercise') throw new RowError('This is exercise, not food.');
 
   // MyFitnessPal exports one row per meal, with no food names.
-  const name = parseSingleLine(getCell(row, columns.foodName) || slotCell, MAX_NAME_LENGTH);
+  const name = parseSingleLine(getTextCell(row, columns.foodName) || slotCell, MAX_NAME_LENGTH);
   const slot = getSlot(slotName, row.timeMs);
   if (TOTAL_LABEL.test(slotCell || name)) throw new RowError('This is a total of other rows.');
 

@@ -7,7 +7,7 @@ import { readQuantity, requireInRange, type QuantityRule } from './readQuantity'
 
 const DOSE: QuantityRule = { label: 'Dose', units: ['mg'], range: DOSE_MG_RANGE };
 /** Matches "2.5 mg" and a pen's "2.5 mg/0.5 mL", but not a vial's concentration, "10 mg/mL". */
-const DOSE_AMOUNT = /([\d.,]{1,20}) ?(?:mg|milligrams?)\b(?! ?\/ ?[1-9]? ?ml)/;
+const DOSE_AMOUNT = /[\d.,]{1,20} ?(?:mg|milligrams?)\b(?! ?\/ ?[1-9]? ?ml)/g;
 const TABLET_WORD = /\b(tablet|pill|oral)/;
 const INJECTION_WORD = /\b(inject|arm|thigh|leg|stomach|abdom|belly)/;
 
@@ -32,6 +32,18 @@ function findStatedForm(text: string): DoseForm | undefined {
   return INJECTION_WORD.test(text) ? 'injection' : undefined;
 }
 
+function readDoseMg(description: string): number {
+  const amounts = foldText(description).match(DOSE_AMOUNT) ?? [];
+  const [doseMg, ...otherDosesMg] = new Set(
+    amounts.map((amount) => readQuantity(amount, DOSE).value),
+  );
+  if (doseMg === undefined) throw new RowError(`${quoteCell(description)} has no dose in mg.`);
+  if (otherDosesMg.length > 0) {
+    throw new RowError(`${quoteCell(description)} has more than one amount in mg.`);
+  }
+  return requireInRange(doseMg, DOSE);
+}
+
 /**
  * Reads a `description` such as "Zepbound® 5.0 mg". `formHint` is other text of the row that can
  * tell a tablet from an injection, since some brands are sold as both.
@@ -44,10 +56,7 @@ export function readMedication(description: string, formHint: string): Medicatio
     throw new RowError(`${quoteCell(description)} isn’t a medicine that Weektide tracks.`);
   }
 
-  const amount = DOSE_AMOUNT.exec(text)?.[1];
-  if (!amount) throw new RowError(`${quoteCell(description)} has no dose in mg.`);
-  const doseMg = requireInRange(readQuantity(amount, DOSE).value, DOSE);
-
+  const doseMg = readDoseMg(description);
   const statedForm = findStatedForm(`${text} ${foldText(formHint)}`);
   const product =
     brandProducts.find(({ form }) => form === statedForm) ??

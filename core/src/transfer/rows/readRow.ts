@@ -1,5 +1,5 @@
 import type { LogType } from '../../records/recordTypes';
-import { RowError } from '../importErrors';
+import { catchRowError, RowError } from '../importErrors';
 import type { LogEntry } from '../importTypes';
 import type { CsvRow } from '../table/csvRows';
 import { getCell, type Table } from '../table/readTable';
@@ -15,7 +15,7 @@ import { findRatingColumns, readRating } from './symptomRatings';
 const TRUE_VALUE = /^(1([.,]0+)?|true|yes|y|x)$/i;
 
 /** Throws a RowError to skip its own entries. The row's other readers still run. */
-type EntryReader = (row: DatedRow, context: RowContext) => LogEntry[];
+type EntryReader = (row: DatedRow, context: RowContext, skipReasons: string[]) => LogEntry[];
 
 const ENTRY_READERS: Record<LogType, EntryReader> = {
   dose: readDoses,
@@ -44,17 +44,6 @@ function checkRow(row: CsvRow, { header, columns }: Table): void {
   }
 }
 
-/** Returns the result of `read`. If it throws a RowError, appends to `skipReasons` and returns null. */
-function catchRowError<Result>(skipReasons: string[], read: () => Result): Result | null {
-  try {
-    return read();
-  } catch (error) {
-    if (!(error instanceof RowError)) throw error;
-    skipReasons.push(error.message);
-    return null;
-  }
-}
-
 export function createRowReader(table: Table, context: RowContext): (row: CsvRow) => RowResult {
   const readers: EntryReader[] = [
     ...table.logTypes.map((logType) => ENTRY_READERS[logType]),
@@ -74,7 +63,7 @@ export function createRowReader(table: Table, context: RowContext): (row: CsvRow
     if (!datedRow) return { location, timeMs: null, entries: [], skipReasons };
 
     const entries = readers.flatMap(
-      (read) => catchRowError(skipReasons, () => read(datedRow, context)) ?? [],
+      (read) => catchRowError(skipReasons, () => read(datedRow, context, skipReasons)) ?? [],
     );
     if (entries.length + skipReasons.length === 0) skipReasons.push('There is nothing to import.');
     return { location, timeMs: datedRow.timeMs, entries, skipReasons };

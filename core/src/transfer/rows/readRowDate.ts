@@ -7,7 +7,7 @@ import type { CsvRow } from '../table/csvRows';
 import { getCell } from '../table/readTable';
 import type { DatedRow, RowContext } from './rowContext';
 
-/** A UTC time is converted to the user's zone. Any other date is the one that the user saw. */
+/** A time with an offset from UTC is converted to the user's zone. Any other stays as written. */
 export function readRowDate(row: CsvRow, context: RowContext): DatedRow {
   const { columns, zones, timeZone } = context;
   const cell = getCell(row, columns.date);
@@ -23,13 +23,11 @@ export function readRowDate(row: CsvRow, context: RowContext): DatedRow {
   const offsetMs = dateTime.offsetMs ?? (isUtcColumn ? 0 : null);
   if (timeMs !== null && offsetMs !== null) {
     instantMs = epochDay * millisecondsInDay + timeMs - offsetMs;
-  }
-  if (instantMs !== null && offsetMs === 0) {
     const wallClockMs = zones.toWallClockMs(instantMs, timeZone);
     epochDay = Math.floor(wallClockMs / millisecondsInDay);
     timeMs = wallClockMs - epochDay * millisecondsInDay;
   }
 
   if (epochDay > context.todayEpochDay) throw new RowError(`${quoteCell(cell)} is in the future.`);
-  return { ...row, date: fromEpochDay(epochDay), timeMs, instantMs };
+  return { cells: row.cells, date: fromEpochDay(epochDay), timeMs, instantMs };
 }

@@ -2,7 +2,6 @@ import type { CalendarDate } from '../../calendar/calendarDate';
 import type { WeightUnit } from '../../records/profile';
 import type { DecimalMark } from '../cells/quantity';
 import type { DateOrder } from '../importTypes';
-import type { CsvRow } from '../table/csvRows';
 import type { Table } from '../table/readTable';
 import type { ZoneConverter } from '../zoneConverter';
 
@@ -17,8 +16,8 @@ export interface RowContext extends Pick<Table, 'columns' | 'commentUnit'> {
   thousandsMarks: DecimalMark[];
 }
 
-export interface DatedRow extends CsvRow {
-  /** The date that the user saw. */
+export interface DatedRow {
+  cells: string[];
   date: CalendarDate;
   /** The local time in milliseconds from midnight, or null if the row has none. */
   timeMs: number | null;

@@ -48,8 +48,11 @@ export function mapColumns(header: string[]): Columns {
 export function listLogTypes(header: string[], columns: Columns): LogType[] {
   if (!columns.date || EXCLUDED_TABLE_HEADERS.some((name) => hasColumn(header, name))) return [];
 
-  // In a food log, weight and water describe the food. Calories with no food or meal are a total.
-  if (columns.energy && (columns.foodName ?? columns.slot)) return ['meal'];
+  // Calories with no food or meal beside them are a daily total.
+  if (columns.energy && (columns.foodName ?? columns.slot)) {
+    // In a food log, a weight in grams or with no unit is that of the food.
+    return (columns.weight?.unit ?? 'g') === 'g' ? ['meal'] : ['meal', 'weight'];
+  }
 
   const logTypes: LogType[] = [];
   if (columns.medication) logTypes.push('dose');

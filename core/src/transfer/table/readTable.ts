@@ -7,6 +7,8 @@ import { listLogTypes, mapColumns, type Column, type Columns } from './columns';
 import { parseCsvRows, type CsvRow } from './csvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Bounds memory, which the size limit does not do for very short lines. */
+const MAX_LINE_COUNT = 1_000_000;
 const HEADER_SEARCH_LENGTH = 16 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 20;
 /** Libra's "#Units: kg". */
@@ -29,10 +31,15 @@ interface Layout extends Omit<Table, 'fileName' | 'rows'> {
   headerIndex: number;
 }
 
-/** Returns the trimmed cell, or '' if the column is absent or the cell is a placeholder. */
-export function getCell(row: CsvRow, column: Column | undefined): string {
-  const cell = column && row.cells[column.index]?.trim();
-  return !cell || PLACEHOLDER.test(cell) ? '' : cell;
+/** Returns the trimmed cell, or '' if the column is absent. */
+export function getTextCell(row: Pick<CsvRow, 'cells'>, column: Column | undefined): string {
+  return (column && row.cells[column.index]?.trim()) ?? '';
+}
+
+/** As `getTextCell`, but also returns '' for a placeholder such as "n/a". */
+export function getCell(row: Pick<CsvRow, 'cells'>, column: Column | undefined): string {
+  const cell = getTextCell(row, column);
+  return cell === '' || PLACEHOLDER.test(cell) ? '' : cell;
 }
 
 /** The delimiter is the one that yields a header: a title or comment line misleads a guess. */
@@ -74,6 +81,9 @@ export async function readTable(
   const text = file.text.replace(/\r\n?/g, '\n');
   const layout = await findLayout(text);
   if (!layout) return null;
+  if (text.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
+    throw new FileError('This file has more than a million lines. Export a shorter date range.');
+  }
 
   const rows = await parseCsvRows(text, layout.delimiter, onProgress);
   const dataRows = rows.slice(layout.headerIndex + 1);
