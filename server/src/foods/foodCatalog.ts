@@ -1,14 +1,19 @@
 import type { Database } from '../db/database';
 import type { BundledFoods } from './bundled/bundledFoods';
-import type { FoodCatalog } from './foodEntry';
-import { findImportedProduct, removeDuplicateNames, searchImportedFoods } from './importedFoods';
+import type { FoodCatalog, FoodEntry } from './foodEntry';
+import { findImportedProduct, searchImportedFoods } from './importedFoods';
 import { readPackagedFoods } from './packagedFoods';
-import { buildSearchTerms, parseQuery } from './searchTerms';
+import { buildSearchTerms, parseQuery, splitWords } from './searchTerms';
 
 const MAX_RESULT_COUNT = 30;
 /** For each of the bundled and starter tables, so that neither hides the imported foods. */
 const MAX_TABLE_RESULT_COUNT = 10;
 const PROMOTED_RESULT_COUNT = 3;
+
+function removeDuplicateNames(entries: FoodEntry[]): FoodEntry[] {
+  const names = entries.map(({ name }) => splitWords(name).join(' '));
+  return entries.filter((_, index) => names.indexOf(names[index] ?? '') === index);
+}
 
 export function createFoodCatalog(database: Database, bundledFoods: BundledFoods): FoodCatalog {
   const packagedFoodsByGtin = readPackagedFoods();

@@ -1,15 +1,14 @@
 import { and, arrayContains, desc, eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
-import { foods, IS_POPULAR_PRODUCT, IS_SURVEY_FOOD } from '../db/schema/foods';
+import { foods, IS_POPULAR_PRODUCT, IS_SURVEY_FOOD, type FoodRow } from '../db/schema/foods';
 import type { FoodEntry } from './foodEntry';
-import { parseQuery, splitWords } from './searchTerms';
+import { parseQuery } from './searchTerms';
 
 /** Per index. A common word matches 100,000 products, too many to rank while the user types. */
 const MAX_CANDIDATE_COUNT = 1000;
-const MAX_RESULT_COUNT = 40;
-
-type FoodRow = typeof foods.$inferSelect;
+const MAX_RESULT_COUNT = 30;
+const HAS_SERVING = sql`portions <> '[]'`;
 
 function toFoodEntry(row: FoodRow): FoodEntry {
   const { source, code, name, kcal, proteinG, carbsG, fatG, fiberG, portions } = row;
@@ -19,12 +18,6 @@ function toFoodEntry(row: FoodRow): FoodEntry {
     per100G: { kcal, proteinG, carbsG, fatG, fiberG },
     portions,
   };
-}
-
-/** Keeps the first of the entries that share a name, as the pack sizes of one product do. */
-export function removeDuplicateNames(entries: FoodEntry[]): FoodEntry[] {
-  const names = entries.map(({ name }) => splitWords(name).join(' '));
-  return entries.filter((_, index) => names.indexOf(names[index] ?? '') === index);
 }
 
 /**
@@ -50,18 +43,31 @@ export async function searchImportedFoods(database: Database, query: string): Pr
         .limit(MAX_CANDIDATE_COUNT),
       transaction.select().from(foods).where(isMatch).limit(MAX_CANDIDATE_COUNT),
     ).as('candidates');
-    return transaction
-      .select()
+    // The pack sizes of one product share its name.
+    const lowerCaseName = sql`lower(${candidates.name})`;
+    const matches = transaction
+      .selectDistinctOn([lowerCaseName])
       .from(candidates)
       .orderBy(
-        desc(arrayContains(candidates.searchTerms, wholeWords)),
+        lowerCaseName,
         desc(IS_SURVEY_FOOD),
-        sql`length(${candidates.name}) / ln(${candidates.scanCount} + 3)`,
+        desc(HAS_SERVING),
+        desc(candidates.scanCount),
         candidates.code,
+      )
+      .as('matches');
+    return transaction
+      .select()
+      .from(matches)
+      .orderBy(
+        desc(arrayContains(matches.searchTerms, wholeWords)),
+        desc(IS_SURVEY_FOOD),
+        sql`length(${matches.name}) / ln(${matches.scanCount} + 3)`,
+        matches.code,
       )
       .limit(MAX_RESULT_COUNT);
   });
-  return removeDuplicateNames(rows.map(toFoodEntry));
+  return rows.map(toFoodEntry);
 }
 
 /** If both sources have `gtin`, prefers one with a serving, then USDA's manufacturer data. */
@@ -73,10 +79,7 @@ export async function findImportedProduct(
     .select()
     .from(foods)
     .where(eq(foods.code, gtin))
-    .orderBy(
-      desc(sql`jsonb_array_length(${foods.portions})`),
-      desc(eq(foods.source, 'usdaBranded')),
-    )
+    .orderBy(desc(HAS_SERVING), desc(eq(foods.source, 'usdaBranded')))
     .limit(1);
   return row && toFoodEntry(row);
 }

@@ -42,3 +42,5 @@ export const foods = pgTable(
     index('foods_popular_search_index').using('gin', table.searchTerms).where(IS_POPULAR_PRODUCT),
   ],
 );
+
+export type FoodRow = typeof foods.$inferSelect;

@@ -2,10 +2,11 @@ import { normalizeBarcode } from '@weektide/core/food/barcode';
 import { scaleNutrients } from '@weektide/core/nutrition/nutrients';
 import { nutrientsSchema } from '@weektide/core/records/food';
 import { roundToDecimals } from '@weektide/core/units/decimal';
+import type { FoodRow } from '../../db/schema/foods';
 import type { NutrientsPer100G, Portion } from '../foodEntry';
 import { buildSearchTerms } from '../searchTerms';
 import { cleanText } from './productText';
-import type { FoodRow, SkipReason, SourceFood } from './sourceFood';
+import type { SkipReason, SourceFood } from './sourceFood';
 import { validateNutrients } from './validateNutrients';
 
 const MAX_PORTION_G = 5000;

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { foods } from '../../db/schema/foods';
+import { foods, type FoodRow } from '../../db/schema/foods';
 import { buildFoodRow } from './foodRow';
 import { readDownload } from './readDownload';
-import type { FoodRow, SkipReason } from './sourceFood';
+import type { SkipReason } from './sourceFood';
 import { upsertFoods } from './upsertFoods';
 
 const BATCH_RECORD_COUNT = 500;

@@ -1,7 +1,5 @@
-import type { foods } from '../../db/schema/foods';
+import type { FoodRow } from '../../db/schema/foods';
 import type { Portion } from '../foodEntry';
-
-export type FoodRow = typeof foods.$inferSelect;
 
 export type SkipReason =
   'malformed record' | 'invalid barcode' | 'missing energy or macronutrient' | 'impossible values';

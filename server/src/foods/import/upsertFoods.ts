@@ -1,8 +1,7 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Database } from '../../db/database';
-import { foods } from '../../db/schema/foods';
-import type { FoodRow } from './sourceFood';
+import { foods, type FoodRow } from '../../db/schema/foods';
 
 const COLUMNS = Object.entries(getTableColumns(foods));
 const COLUMN_DEFINITIONS = sql.raw(
