@@ -4,6 +4,7 @@ import { roundToDecimals } from '@weektide/core/units/decimal';
 import type { BundledFoods } from '../../foods/bundled/bundledFoods';
 import { buildEstimate, buildMealItem } from '../buildEstimate';
 import type { PhotoEstimator } from '../estimator';
+import { findTableFood } from './findTableFood';
 import { buildMealPrompt, detectedMealSchema, type DetectedFood } from './mealPrompt';
 import { queryVisionModel, readVisionConfig } from './visionModel';
 
@@ -13,7 +14,7 @@ function capitalizeName(name: string): string {
 
 /** Uses the food table's nutrients where it has a confident match, and otherwise the model's. */
 function convertToMealItem(food: DetectedFood, bundledFoods: BundledFoods): MealItem {
-  const match = bundledFoods.findConfidentMatch(food.name);
+  const match = findTableFood(food, bundledFoods);
   if (match) return buildMealItem(match, food.grams);
 
   const roundedNutrients = scaleNutrients(food, 1);
