@@ -1,27 +1,82 @@
 import type { MealItem } from '@weektide/core/records/food';
+import { MAX_MEAL_ITEM_COUNT } from '@weektide/core/records/limits';
 import type { BundledFoods } from '../../foods/bundled/bundledFoods';
-import { findClosestName } from '../../foods/bundled/closestName';
-import { splitWords } from '../../foods/bundled/tokens';
+import { buildNameQuery, findClosestName } from '../../foods/bundled/closestName';
 import type { FoodEntry } from '../../foods/foodEntry';
-import { buildEstimate, buildMealItem } from '../buildEstimate';
+import { buildEstimate } from '../buildEstimate';
 import type { TextEstimator } from '../estimator';
+import { capitalizeText } from './capitalizeText';
+import { joinFillings } from './compounds';
+import { buildLexicon } from './lexicon';
+import { matchMention, type FoodSources } from './matchMention';
+import { buildMealItems, type MatchedMention } from './mealItems';
+import { splitMentions } from './mentions';
+import { resolveNegations } from './negations';
+import { resolveRegionalNames } from './regionalNames';
+import { readTerms } from './terms';
+
+type ImportedFoodSearch = (query: string) => Promise<FoodEntry[]>;
+
+const MAX_TYPED_NAME_LENGTH = 60;
+/** Per description. Further unknown foods are reported as unmatched. */
+const MAX_IMPORTED_SEARCH_COUNT = 8;
+
+function createFoodSources(
+  bundledFoods: BundledFoods,
+  searchImportedFoods: ImportedFoodSearch,
+): FoodSources {
+  let searchCount = 0;
+  return {
+    everydayNames: bundledFoods.everydayNames,
+    async findCatalogFood(name) {
+      const bundledFood = bundledFoods.findConfidentMatch(name);
+      if (bundledFood || searchCount === MAX_IMPORTED_SEARCH_COUNT) return bundledFood;
+      searchCount++;
+      return findClosestName(name, await searchImportedFoods(buildNameQuery(name)));
+    },
+  };
+}
+
+/** The user's own words name the meal, unless they are long or include food that was not counted. */
+function getMealName(text: string, items: MealItem[], unmatched: string[]): string {
+  const typedName = text
+    .replace(/\s*\n\s*/g, ', ')
+    .replace(/[\s\p{C}]+/gu, ' ')
+    .trim();
+  if (typedName.length <= MAX_TYPED_NAME_LENGTH && unmatched.length === 0)
+    return capitalizeText(typedName);
+  return items.map(({ name }) => name).join(', ');
+}
 
 export function createTextEstimator(
   bundledFoods: BundledFoods,
-  searchImportedFoods: (query: string) => Promise<FoodEntry[]>,
+  searchImportedFoods: ImportedFoodSearch,
 ): TextEstimator {
+  const lexicon = buildLexicon(bundledFoods);
+  const { foodsByPhrase } = bundledFoods.everydayNames;
+
   return {
-    async estimate({ text }) {
-      const items: MealItem[] = [];
+    async estimate(input, signal) {
+      const text = input.text.trim();
+      const terms = resolveNegations(resolveRegionalNames(readTerms(text, lexicon), foodsByPhrase));
+      const mentions = splitMentions(joinFillings(terms), foodsByPhrase);
+      if (mentions.length > MAX_MEAL_ITEM_COUNT) return null;
+
+      const sources = createFoodSources(bundledFoods, searchImportedFoods);
+      const matchedMentions: MatchedMention[] = [];
       const unmatched: string[] = [];
-      for (const part of text.split(/,| and | with /)) {
-        const food =
-          bundledFoods.findConfidentMatch(part) ??
-          findClosestName(splitWords(part), await searchImportedFoods(part));
-        if (food) items.push(buildMealItem(food, food.portions[0]?.grams ?? 100));
-        else unmatched.push(part.trim());
+      // In sequence, so that one description holds at most one database connection.
+      for (const mention of mentions) {
+        signal.throwIfAborted();
+        const result = await matchMention(text, mention.terms, sources);
+        matchedMentions.push({ ...mention, matches: result.matches });
+        unmatched.push(...result.unmatched);
       }
-      return buildEstimate(text, items, unmatched);
+
+      const items = buildMealItems(matchedMentions, foodsByPhrase).filter(
+        ({ grams }) => grams !== 0,
+      );
+      return buildEstimate(getMealName(text, items, unmatched), items, unmatched);
     },
   };
 }

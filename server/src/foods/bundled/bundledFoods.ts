@@ -1,5 +1,5 @@
 import type { FoodEntry } from '../foodEntry';
-import { findClosestName } from './closestName';
+import { buildNameQuery, findClosestName } from './closestName';
 import { readEverydayFoods } from './everydayFoods';
 import { buildFoodSearch, MATCH_MODES } from './foodSearch';
 import { buildNameIndex, type NameIndex } from './nameIndex';
@@ -30,17 +30,21 @@ export function loadBundledFoods(): BundledFoods {
   return {
     everydayNames,
     search(query) {
-      for (const mode of [MATCH_MODES.prefix, MATCH_MODES.fuzzy]) {
-        const foods = new Set([...searchEveryday(query, mode), ...searchSr28(query, mode)]);
+      const namedFood = everydayNames.findByWords(splitWords(query));
+      for (const mode of [MATCH_MODES.prefix, MATCH_MODES.oneTypo, MATCH_MODES.twoTypos]) {
+        const foods = new Set([
+          ...(namedFood ? [namedFood] : []),
+          ...searchEveryday(query, mode),
+          ...searchSr28(query, mode),
+        ]);
         if (foods.size > 0) return [...foods].slice(0, MAX_RESULT_COUNT);
       }
       return [];
     },
     findConfidentMatch(name) {
-      const words = splitWords(name);
       return (
-        everydayNames.findByWords(words) ??
-        findClosestName(words, searchSr28(name, MATCH_MODES.exact))
+        everydayNames.findByWords(splitWords(name)) ??
+        findClosestName(name, searchSr28(buildNameQuery(name), MATCH_MODES.exact))
       );
     },
   };

@@ -14,8 +14,8 @@ const QUALITIES = `
   fresh full golden green hard healthy herb homemade hot keto lean leftover light lightly low mild
   natural organic original plain red reduced ripe savory savoury seedless sharp simple skinless
   skinny smooth soft spicy sticky strong sweet sweetened tender thinly traditional unsweet
-  unsweetened vanilla vegan vegetarian warm weak white whole wild yellow zero
-  asian chinese french greek indian italian japanese korean mediterranean mexican thai vietnamese`;
+  unsweetened vanilla vegan vegetarian warm weak white whole wild yellow zero 1% 2% 4% 5%
+  asian chinese french indian italian japanese korean mediterranean mexican thai vietnamese`;
 
 const BRANDS = `
   aldi applebee's arby's asda cadbury campbell's chipotle chobani coles costa costco dannon danone

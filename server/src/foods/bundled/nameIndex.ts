@@ -13,6 +13,10 @@ function joinNouns(words: string[]): string {
   return words.filter((word) => !DESCRIPTORS.has(word)).join(' ');
 }
 
+function includesAll(words: string[], subset: string[]): boolean {
+  return subset.every((word) => words.includes(word));
+}
+
 export function buildNameIndex(foods: EverydayFood[]): NameIndex {
   const names = foods
     .flatMap((food) =>
@@ -29,10 +33,17 @@ export function buildNameIndex(foods: EverydayFood[]): NameIndex {
 
   return {
     foodsByPhrase,
-    findByWords: (words) =>
-      foodsByPhrase.get(words.join(' ')) ??
-      namesByNouns
+    findByWords(words) {
+      // The match keeps the words nearest the noun: a baked sweet potato is no "baked potato".
+      const phraseIndex = words.findIndex((_, index) =>
+        foodsByPhrase.has(words.slice(index).join(' ')),
+      );
+      const requiredWords =
+        phraseIndex < 0 ? [] : words.slice(phraseIndex).filter((word) => word !== 'plain');
+      return namesByNouns
         .get(joinNouns(words))
-        ?.find((name) => name.words.every((word) => words.includes(word)))?.food,
+        ?.find((name) => includesAll(words, name.words) && includesAll(name.words, requiredWords))
+        ?.food;
+    },
   };
 }

@@ -1,9 +1,9 @@
-/** Each canonical spelling, with the single words that stand for it. All are singular. */
-const VARIANTS_BY_SPELLING = {
+/** Each canonical spelling, with the single words that stand for it. */
+const VARIANT_LISTS = {
   and: '& n',
-  with: 'w',
+  with: 'w w/',
   without: 'w/o wo w/out',
-  x: '× *',
+  inch: '" ”',
 
   g: 'gram gramme gm gr grm',
   kg: 'kilo kilogram',
@@ -18,7 +18,7 @@ const VARIANTS_BY_SPELLING = {
   tsp: 'teaspoon teaspoonful',
   spoon: 'spoonful',
   kcal: 'cal calorie',
-  piece: 'pc pce',
+  piece: 'pc pce halves',
   can: 'tin',
   packet: 'pack pkt sachet package pouch',
   serving: 'portion helping serve order',
@@ -51,7 +51,7 @@ const VARIANTS_BY_SPELLING = {
   cantaloupe: 'rockmelon',
   cauliflower: 'cauli',
   chicken: 'chook chx chkn chix',
-  chili: 'chilli chile chilly',
+  chili: 'chilli chile chilly chily',
   chocolate: 'choc choccy choco',
   cookie: 'cooky',
   cucumber: 'cuke',
@@ -81,8 +81,12 @@ const VARIANTS_BY_SPELLING = {
   zucchini: 'courgette',
 };
 
+export const VARIANTS_BY_SPELLING = new Map(
+  Object.entries(VARIANT_LISTS).map(([spelling, list]) => [spelling, list.split(' ')]),
+);
+
 export const SPELLING_BY_VARIANT = new Map(
-  Object.entries(VARIANTS_BY_SPELLING).flatMap(([spelling, variants]) =>
-    variants.split(' ').map((variant) => [variant, spelling]),
+  [...VARIANTS_BY_SPELLING].flatMap(([spelling, variants]) =>
+    variants.map((variant) => [variant, spelling]),
   ),
 );

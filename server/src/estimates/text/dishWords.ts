@@ -1,0 +1,62 @@
+import { splitPhrases } from '../../foods/bundled/tokens';
+
+const FLAVORS = splitPhrases(`
+  almond, apple, apricot, banana, berry, blackberry, blueberry, caramel, cherry, chocolate,
+  chocolate chip, cinnamon, coconut, cranberry, fruit, garlic, ginger, grape, hazelnut, honey,
+  lemon, lime, mango, maple, mint, mocha, orange, peach, peanut, peanut butter, pear, pecan,
+  pineapple, pistachio, pomegranate, pumpkin, raisin, raspberry, strawberry, walnut, watermelon`);
+
+const FLAVORED_FOODS = splitPhrases(`
+  bar, biscuit, bread, brownie, cake, candy, cereal, cheerios, cheesecake, chocolate, cookie,
+  creamer, crumble, donut, dressing, frappuccino, gelato, ice cream, jam, jello, jelly, juice,
+  kombucha, latte, lemonade, milkshake, muffin, pancake, pie, powder, pudding, sauce, scone,
+  shake, smoothie, soda, sorbet, syrup, tea, vinaigrette, yogurt`);
+
+const FILLINGS = splitPhrases(`
+  avocado, bacon, bean, beef, brie, broccoli, carrot, cauliflower, cheddar, cheese, chicken,
+  chickpea, chorizo, crab, egg, feta, fish, ham, hummus, lamb, leek, lentil, meat, mozzarella,
+  mushroom, onion, peanut butter, pepperoni, pork, potato, pumpkin, ricotta, salami, salmon,
+  sausage, shrimp, spinach, steak, tofu, tomato, tuna, turkey, vegetable`);
+
+const MIXED_DISHES = splitPhrases(`
+  biryani, burrito, casserole, chili, curry, dumpling, empanada, enchilada, frittata, lasagna,
+  meatball, omelet, pie, pizza, quesadilla, quiche, ramen, ravioli, risotto, samosa, soup, stew,
+  stir fry, tamale`);
+
+/** What holds the fillings of each dish that is assembled from them. */
+export const BASE_BY_FILLED_DISH = new Map(
+  Object.entries({
+    burger: 'bun',
+    panini: 'ciabatta',
+    roll: 'bread roll',
+    sandwich: 'sandwich bread',
+    sub: 'sub roll',
+    taco: 'corn tortilla',
+    toastie: 'sandwich bread',
+    wrap: 'tortilla wrap',
+  }),
+);
+
+function endsWithAny(phrase: string, nouns: string[]): boolean {
+  return nouns.some((noun) => ` ${phrase}`.endsWith(` ${noun}`));
+}
+
+export function isFlavor(phrase: string): boolean {
+  return endsWithAny(phrase, FLAVORS);
+}
+
+export function isFlavoredFood(phrase: string): boolean {
+  return endsWithAny(phrase, FLAVORED_FOODS);
+}
+
+export function isFilling(phrase: string): boolean {
+  return endsWithAny(phrase, FILLINGS);
+}
+
+export function isMixedDish(phrase: string): boolean {
+  return endsWithAny(phrase, MIXED_DISHES);
+}
+
+export function isFilledDish(phrase: string): boolean {
+  return endsWithAny(phrase, [...BASE_BY_FILLED_DISH.keys()]);
+}
