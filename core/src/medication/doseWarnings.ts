@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { minutesInDay } from 'date-fns/constants';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { Dose, DoseForm, Drug, IntervalDays, Medication } from '../records/medication';
+import { findLatestDose } from './doseHistory';
 import { findProduct, hasSameDrugAndForm, PRODUCTS, type Product } from './products';
 
 /** A fact that the user confirms before a dose or plan is saved. None of them blocks saving. */
@@ -78,4 +79,14 @@ export function getTimingWarnings(
     return [{ kind: 'early', dueDate: nextDoseDate }];
   }
   return [];
+}
+
+export function getDoseWarnings(dose: Dose, context: TimingContext): DoseWarning[] {
+  const earlierDoses = context.otherDoses.filter(
+    (other) => Date.parse(other.takenAt) < Date.parse(dose.takenAt),
+  );
+  return [
+    ...getTimingWarnings(dose, context),
+    ...getStrengthWarnings(dose, findLatestDose(earlierDoses)),
+  ];
 }

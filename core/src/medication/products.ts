@@ -59,3 +59,11 @@ type DrugAndForm = Pick<Medication, 'drug' | 'form'>;
 export function hasSameDrugAndForm(first: DrugAndForm, second: DrugAndForm): boolean {
   return first.drug === second.drug && first.form === second.form;
 }
+
+/** Returns, for example, "Weekly injection". */
+export function getRegimenName({
+  form,
+  intervalDays,
+}: Pick<Product, 'form' | 'intervalDays'>): string {
+  return `${intervalDays === 1 ? 'Daily' : 'Weekly'} ${form}`;
+}

@@ -3,8 +3,8 @@ import { roundToDecimals } from './decimal';
 const CM_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
 
-export function convertToCm(feet: number, inches: number): number {
-  return roundToDecimals((feet * INCHES_PER_FOOT + inches) * CM_PER_INCH, 2);
+export function convertToCm(inches: number): number {
+  return roundToDecimals(inches * CM_PER_INCH, 2);
 }
 
 export function splitIntoFeetAndInches(heightCm: number): { feet: number; inches: number } {
