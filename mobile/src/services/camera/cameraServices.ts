@@ -1,0 +1,5 @@
+export interface CameraServices {
+  photoFiles: {
+    deleteAll: (storageKey: string) => Promise<void>;
+  };
+}

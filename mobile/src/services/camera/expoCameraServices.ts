@@ -1,0 +1,5 @@
+import type { CameraServices } from './cameraServices';
+
+export function createExpoCameraServices(): CameraServices {
+  return { photoFiles: { deleteAll: () => Promise.resolve() } };
+}

@@ -1,0 +1,78 @@
+import type { SignInResponse } from '@weektide/core/api/account';
+import { openUserDatabase, type UserDatabase } from '@/db/userDatabase';
+import type { Services } from '../services';
+import { readSecureValue, writeSecureValue, type LocalAccount } from './credentials';
+
+function getDatabaseFileName({ storageKey }: LocalAccount): string {
+  return `${storageKey}.db`;
+}
+
+async function listLocalAccounts({ secureStore }: Services): Promise<LocalAccount[]> {
+  return (await readSecureValue(secureStore, 'localAccounts')) ?? [];
+}
+
+/** Replaces the entry for `email` with `account`, or removes it if `account` is null. */
+async function setLocalAccount(
+  services: Services,
+  email: string,
+  account: LocalAccount | null,
+): Promise<void> {
+  const others = (await listLocalAccounts(services)).filter((other) => other.email !== email);
+  await writeSecureValue(
+    services.secureStore,
+    'localAccounts',
+    account ? [...others, account] : others,
+  );
+}
+
+export async function openAccountDatabase(
+  services: Services,
+  account: LocalAccount,
+): Promise<UserDatabase> {
+  return openUserDatabase(
+    await services.sqliteFiles.openDatabase(getDatabaseFileName(account)),
+    services,
+  );
+}
+
+/** The account's database must be closed. */
+export async function eraseLocalAccount(services: Services, account: LocalAccount): Promise<void> {
+  await services.sqliteFiles.deleteDatabase(getDatabaseFileName(account));
+  await services.photoFiles.deleteAll(account.storageKey);
+  services.fileExchange.deleteCachedFiles();
+  await services.notifications.cancelAll();
+  await setLocalAccount(services, account.email, null);
+}
+
+/** A new user id under the same epoch means a deletion. Under a new epoch, a restore lost the account. */
+async function wasAccountDeleted(
+  services: Services,
+  account: LocalAccount,
+  signIn: SignInResponse,
+): Promise<boolean> {
+  if (account.userId === signIn.userId) return false;
+  const database = await openAccountDatabase(services, account);
+  const storedEpoch = database.syncStore.getPullState()?.databaseEpoch;
+  database.close();
+  return storedEpoch === signIn.databaseEpoch;
+}
+
+/** Returns the local account for a sign-in, reusing the files of `email` unless it was deleted. */
+export async function registerLocalAccount(
+  services: Services,
+  email: string,
+  signIn: SignInResponse,
+): Promise<LocalAccount> {
+  let previous = (await listLocalAccounts(services)).find((account) => account.email === email);
+  if (previous && (await wasAccountDeleted(services, previous, signIn))) {
+    await eraseLocalAccount(services, previous);
+    previous = undefined;
+  }
+  const account = {
+    email,
+    userId: signIn.userId,
+    storageKey: previous?.storageKey ?? signIn.userId,
+  };
+  await setLocalAccount(services, email, account);
+  return account;
+}
