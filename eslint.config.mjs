@@ -31,7 +31,7 @@ const HERMES_MESSAGE = 'Hermes does not implement this on every platform.';
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/migrations', 'e2e/output', 'dev/.data']),
   js.configs.recommended,
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
   {
     name: 'source',
@@ -112,7 +112,10 @@ export default defineConfig(
     plugins: { 'react-native': reactNative },
     rules: {
       'react-hooks/exhaustive-deps': 'error',
-      'react-native/no-raw-text': ['error', { skip: ['AppText', 'SvgText', 'ChartLabel'] }],
+      'react-native/no-raw-text': [
+        'error',
+        { skip: ['AppText', 'Caption', 'SvgText', 'ChartLabel'] },
+      ],
       'react-native/no-unused-styles': 'error',
     },
   },

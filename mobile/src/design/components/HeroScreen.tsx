@@ -1,0 +1,36 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../tokens';
+import { HeroBackground } from './HeroBackground';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+/** Lets the last card of a tab scroll above a toast. */
+const TOAST_CLEARANCE = 88;
+
+interface HeroScreenProps extends ScreenFrameProps {
+  /** Shown on the hero color, above the cards. */
+  hero: ReactNode;
+}
+
+export function HeroScreen({ hero, children, footer, isTab }: HeroScreenProps): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <ScreenFrame footer={footer} isTab={isTab} statusBarColor="hero">
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View>
+          <HeroBackground />
+          {hero}
+        </View>
+        <View style={[styles.cards, isTab && styles.tabCards]}>{children}</View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  tabCards: { paddingBottom: TOAST_CLEARANCE },
+});

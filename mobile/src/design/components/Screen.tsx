@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../tokens';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenFrameProps, ScreenHeaderProps {
+  /** False if a child, such as a FlashList, does the scrolling. */
+  isScrollable?: boolean;
+}
+
+export function Screen({
+  children,
+  footer,
+  isTab,
+  isScrollable = true,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  return (
+    <ScreenFrame footer={footer} isTab={isTab} statusBarColor="background">
+      <ScreenHeader exit={isTab ? 'none' : 'back'} {...headerProps} />
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.scrollContent]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.fixedContent]}>{children}</View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  scrollContent: { paddingBottom: spacing.xxl },
+  fixedContent: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { useTheme } from '../theme';
+import { ListRow, type ListRowContent } from './ListRow';
+
+interface SwitchRowProps extends ListRowContent {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          thumbColor={colors.onHero}
+        />
+      }
+    />
+  );
+}
