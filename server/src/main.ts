@@ -4,6 +4,7 @@ import { createSmtpMailer } from './auth/mailer';
 import { createStoreClients } from './billing/storeClients';
 import { ConfigError, readConfig } from './config';
 import { connectDatabase, migrateDatabase } from './db/database';
+import { createFoodServices } from './estimates/foodServices';
 import { createLogger } from './logger';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -14,7 +15,10 @@ async function startServer(): Promise<void> {
   const database = connectDatabase(config.DATABASE_URL, (error) =>
     logger.error({ err: error }, 'database connection lost'),
   );
+  const { foodCatalog, estimators, stopOcrWorkers } = createFoodServices(database, process.env);
   const app = buildApp({
+    foodCatalog,
+    estimators,
     database,
     logger,
     authSecret: config.AUTH_SECRET,
@@ -34,6 +38,7 @@ async function startServer(): Promise<void> {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
     if (err) logger.fatal({ err }, 'uncaught error');
     await app.close();
+    await stopOcrWorkers();
     await database.$client.end();
   });
 }

@@ -29,6 +29,7 @@ export function handleError(
   const { statusCode = 500, message } = error;
   if (error instanceof HttpError) {
     const { code, details } = error;
+    if (error.cause) request.log.error({ err: error }, 'request failed');
     if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
     return reply.code(statusCode).send({ code, message, ...details });
   }
