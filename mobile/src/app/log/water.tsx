@@ -1,0 +1,1 @@
+export { WaterSheet as default } from '@/features/water/WaterSheet';

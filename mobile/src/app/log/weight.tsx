@@ -1,0 +1,1 @@
+export { WeightSheet as default } from '@/features/weight/WeightSheet';

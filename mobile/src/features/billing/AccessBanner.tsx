@@ -1,0 +1,3 @@
+export function AccessBanner(): null {
+  return null;
+}

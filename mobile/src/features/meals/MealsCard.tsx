@@ -1,0 +1,3 @@
+export function MealsCard(_props: { date: string }): null {
+  return null;
+}

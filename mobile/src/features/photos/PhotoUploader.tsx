@@ -1,0 +1,3 @@
+export function PhotoUploader(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoseReminderOffer(): null {
+  return null;
+}

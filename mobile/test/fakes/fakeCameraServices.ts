@@ -1,0 +1,3 @@
+export function createFakeCameraServices() {
+  return { photoFiles: { deleteAll: async () => {} } };
+}

@@ -1,0 +1,3 @@
+export function createFakeStoreClient() {
+  return { store: 'apple', getUnfinishedPurchases: async () => [] };
+}
