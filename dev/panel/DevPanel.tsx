@@ -1,0 +1,5 @@
+import type { Services } from '@/services/services';
+
+export function DevPanel(_props: { services: Services }): null {
+  return null;
+}
