@@ -1,0 +1,23 @@
+export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+export const chooseOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+export const openTab = (page, name) => page.getByLabel(`${name} tab`).click();
+
+/** Opens the date or time chip labelled `label`, and picks `value`. */
+export async function pickValue(page, label, value) {
+  await pressButton(page, new RegExp(`^${label}: `));
+  await page.getByLabel(label, { exact: true }).fill(value);
+  await pressButton(page, 'Set');
+}
+
+/** Drags the ruler by `distance` points, and pauses before release so that it does not fling. */
+export async function dragRuler(page, distance) {
+  const ruler = page.getByRole('slider');
+  await ruler.hover();
+  const { x, y, width, height } = await ruler.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 20 });
+  await page.waitForTimeout(150);
+  await page.mouse.up();
+}
