@@ -8,7 +8,7 @@ import { buildSearchTerms, parseQuery, splitWords } from './searchTerms';
 const MAX_RESULT_COUNT = 30;
 /** For each of the bundled and starter tables, so that neither hides the imported foods. */
 const MAX_TABLE_RESULT_COUNT = 10;
-const PROMOTED_RESULT_COUNT = 3;
+const INEXACT_RESULT_COUNT = 3;
 
 function removeDuplicateNames(entries: FoodEntry[]): FoodEntry[] {
   const names = entries.map(({ name }) => splitWords(name).join(' '));
@@ -42,13 +42,15 @@ export function createFoodCatalog(database: Database, bundledFoods: BundledFoods
         ...(await searchImportedFoods(database, query)),
       ];
       // Bundled foods lead, unless they matched only by alias or as a misspelling ("quest", queso).
+      // Then the best few of each kind come first.
       const hasBundledName = bundled.some(({ name }) => isMatch(buildSearchTerms(name)));
-      const promotedCount = hasBundledName ? 0 : PROMOTED_RESULT_COUNT;
+      const bundledIndex = hasBundledName ? 0 : INEXACT_RESULT_COUNT;
+      const bundledCount = hasBundledName ? MAX_TABLE_RESULT_COUNT : INEXACT_RESULT_COUNT;
       return removeDuplicateNames([
-        ...others.slice(0, promotedCount),
-        ...bundled.slice(0, MAX_TABLE_RESULT_COUNT),
-        ...others.slice(promotedCount),
-        ...bundled.slice(MAX_TABLE_RESULT_COUNT),
+        ...others.slice(0, bundledIndex),
+        ...bundled.slice(0, bundledCount),
+        ...others.slice(bundledIndex),
+        ...bundled.slice(bundledCount),
       ]).slice(0, MAX_RESULT_COUNT);
     },
   };

@@ -23,7 +23,7 @@ const productSchema = z.object({
   serving_size: textSchema,
   serving_quantity: optionalNumberSchema,
   last_modified_t: z.coerce.number().int().default(0).catch(0),
-  unique_scans_n: z.int32().nonnegative().optional().catch(undefined),
+  unique_scans_n: z.coerce.number().pipe(z.int32().nonnegative()).optional().catch(undefined),
   nutriments: z.record(z.string(), z.unknown()).optional().catch(undefined),
   nutrition: nutritionSchema.optional().catch(undefined),
 });

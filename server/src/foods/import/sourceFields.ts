@@ -1,5 +1,6 @@
 import { parseDecimal } from '@weektide/core/units/decimal';
 import { z } from 'zod';
+import { cleanText } from './productText';
 
 /** A number, also one written as text. Any other value is treated as absent. */
 export const optionalNumberSchema = z
@@ -10,8 +11,8 @@ export const optionalNumberSchema = z
   })
   .optional();
 
-/** Trimmed text, also from a number. Any other value is treated as empty. */
+/** Cleaned text, also from a number. Any other value is treated as empty. */
 export const textSchema = z
-  .union([z.string().trim(), z.number().transform(String)])
+  .union([z.string().transform(cleanText), z.number().transform(String)])
   .default('')
   .catch('');

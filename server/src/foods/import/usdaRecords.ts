@@ -9,10 +9,13 @@ const UNSPECIFIED_PORTION = 'Quantity not specified';
 const PLACEHOLDER_BRAND_PATTERN = /^(not a branded|no brand owner)/i;
 
 const usdaFoodSchema = z.object({
-  fdcId: z.int(),
+  fdcId: z.coerce.number().int(),
   description: textSchema,
   foodNutrients: z.array(
-    z.object({ nutrient: z.object({ id: z.int() }).nullish(), amount: optionalNumberSchema }),
+    z.object({
+      nutrient: z.object({ id: z.coerce.number().int() }).nullish(),
+      amount: optionalNumberSchema,
+    }),
   ),
 });
 
@@ -30,8 +33,8 @@ const surveyFoodSchema = usdaFoodSchema.extend({
     .array(
       z.object({
         portionDescription: textSchema,
-        gramWeight: z.number().catch(0),
-        sequenceNumber: z.number().catch(0),
+        gramWeight: z.coerce.number().catch(0),
+        sequenceNumber: z.coerce.number().catch(0),
       }),
     )
     .default([]),
