@@ -1,8 +1,10 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { foods } from '../src/db/schema/foods';
 import { importFoods } from '../src/foods/import/importFoods';
+import { startTestServer } from './testServer';
 
 export function buildUsdaNutrients(amountsById) {
   return Object.entries(amountsById).map(([id, amount]) => ({
@@ -59,4 +61,17 @@ export async function importProducts(database, products) {
 
 export async function importUsdaFoods(database, document) {
   return importFoods(database, await writeDownload('usda.json', JSON.stringify(document)));
+}
+
+/** Registers hooks that give each test an empty `foods` table, in the result's `database`. */
+export function setUpFoodDatabase() {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer());
+  });
+  beforeEach(async () => {
+    await server.database.delete(foods);
+  });
+  afterAll(() => server.close());
+  return server;
 }

@@ -1,24 +1,15 @@
 import { calculateCheckDigit } from '@weektide/core/food/barcode';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   buildProduct,
   buildSurveyFood,
   importProducts,
+  setUpFoodDatabase,
   importUsdaFoods,
 } from '../../test/foodDownloads';
-import { startTestServer } from '../../test/testServer';
-import { foods } from '../db/schema/foods';
 import { searchImportedFoods } from './importedFoods';
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  await server.database.delete(foods);
-});
-afterAll(() => server.close());
+const server = setUpFoodDatabase();
 
 const importNames = (names) =>
   importProducts(

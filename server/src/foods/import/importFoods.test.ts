@@ -1,25 +1,17 @@
 import { gzipSync, strToU8, zipSync } from 'fflate';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   buildBrandedFood,
   buildProduct,
   importProducts,
+  setUpFoodDatabase,
   toJsonLines,
   writeDownload,
 } from '../../../test/foodDownloads';
-import { startTestServer } from '../../../test/testServer';
 import { foods } from '../../db/schema/foods';
 import { importFoods } from './importFoods';
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  await server.database.delete(foods);
-});
-afterAll(() => server.close());
+const server = setUpFoodDatabase();
 
 const USDA_JSON = JSON.stringify({ BrandedFoods: [buildBrandedFood()] });
 const PRODUCT_LINE = toJsonLines([buildProduct()]);
