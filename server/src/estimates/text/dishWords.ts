@@ -19,9 +19,10 @@ const FILLINGS = splitPhrases(`
   sausage, shrimp, spinach, steak, tofu, tomato, tuna, turkey, vegetable`);
 
 const MIXED_DISHES = splitPhrases(`
-  biryani, burrito, casserole, chili, curry, dumpling, empanada, enchilada, frittata, lasagna,
-  meatball, omelet, pie, pizza, quesadilla, quiche, ramen, ravioli, risotto, samosa, soup, stew,
-  stir fry, tamale`);
+  biryani, bowl, burrito, casserole, chili, chow mein, curry, dumpling, empanada, enchilada,
+  fajita, frittata, gyro, jerky, kebab, korma, laksa, lasagna, masala, meatball, meatloaf,
+  nugget, omelet, pad thai, pasty, pho, pie, pizza, quesadilla, quiche, ramen, ravioli, samosa,
+  schnitzel, shawarma, soup, stew, stir fry, tamale`);
 
 /** What holds the fillings of each dish that is assembled from them. */
 export const BASE_BY_FILLED_DISH = new Map(

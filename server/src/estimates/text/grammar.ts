@@ -15,18 +15,24 @@ export type Meaning =
   | { kind: 'link'; link: Link }
   | { kind: 'size' | 'each' | 'descriptor' | 'negation' | 'stopWord' | 'unknown' };
 
-const STOP_WORDS = `i, i've, i'm, we, me, my, our, his, her, their, the, some, any, of, it, that, this, them, had, have,
-  having, has, ate, eat, eaten, eating, drank, drink, got, grabbed, ordered, made, make, finished, snacked, was,
-  were, is, just, only, about, around, approx, approximately, roughly, maybe, like, ish, think, very, really, so,
-  quick, for, from, at, as, to, x, today, tonight, yesterday, morning, afternoon, evening, night, last, earlier, work,
-  home, home made, restaurant, cafe, takeaway, takeout, take out, store bought, regular, normal, standard, level, size,
-  sized, style, total, more, rare, well done, medium rare, neat, on the rocks, on the side, on top, to go`;
+const STOP_WORDS = `
+  i, i've, i'm, we, me, my, our, his, her, their, the, some, any, of, it, that, this, them, had,
+  have, having, has, ate, eat, eaten, eating, drank, drink, got, grabbed, ordered, made, make,
+  finished, snacked, was, were, is, just, only, about, around, approx, approximately, roughly,
+  maybe, like, ish, think, very, really, so, quick, for, from, at, as, to, x, today, tonight,
+  yesterday, morning, afternoon, evening, night, last, earlier, work, home, home made,
+  restaurant, cafe, takeaway, takeout, take out, store bought, regular, normal, standard, level,
+  size, sized, style, total, more, rare, well done, medium rare, neat, on the rocks,
+  on the side, on top, to go`;
 
-/** Qualifiers that, unlike `DESCRIPTORS`, must be present in the name of the row they select. */
-const DESCRIPTOR_PHRASES = `greek, whole wheat, whole grain, multigrain, wheat, sugar free, no sugar added, no added sugar, low sugar,
-  zero sugar, gluten free, dairy free, lactose free, low carb, low kcal, low sodium, high protein, high fiber, grass fed,
-  free range, plant based, extra lean, extra firm, bone in, skin on, air fryer, burger king, chick fil a, five guys, in and out,
-  jimmy dean, olive garden, panda express, papa john's, pizza hut, taco bell, tim hortons, trader joe's, ben and jerry's`;
+/** Qualifiers that are not `DESCRIPTORS`, because their words also name or distinguish foods. */
+const DESCRIPTOR_PHRASES = `
+  greek, whole wheat, whole grain, multigrain, wheat, sugar free, no sugar added,
+  no added sugar, low sugar, zero sugar, gluten free, dairy free, lactose free, low carb,
+  low kcal, low sodium, high protein, high fiber, grass fed, free range, plant based,
+  extra lean, extra firm, bone in, skin on, thin crust, deep dish, stuffed crust, air fryer,
+  burger king, chick fil a, five guys, in and out, jimmy dean, olive garden, panda express,
+  papa john's, pizza hut, taco bell, tim hortons, trader joe's, ben and jerry's`;
 
 const PHRASE_LISTS: [string, Meaning][] = [
   [STOP_WORDS, { kind: 'stopWord' }],

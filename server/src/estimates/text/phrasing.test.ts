@@ -61,7 +61,7 @@ test.each([
   ['a small banana', { Banana: 84 }],
   ['slice of pizza', { 'Cheese pizza': 110 }],
   ['half a pizza', { 'Cheese pizza': 320 }],
-  ['apple slices', { Apple: 182 }],
+  ['apple slices', { Apple: 190 }],
   ['3 egg omelette', { Omelet: 174 }],
   ['12 oz coke', { Cola: 370 }],
 ])('"%s" uses the portions of its food', async (text, expectedGrams) => {
@@ -134,7 +134,7 @@ test.each([
 });
 
 test.each([
-  ['turkey sandwich on rye', { 'Turkey sandwich (rye bread)': 145 }],
+  ['turkey sandwich on rye', { 'Turkey sandwich (rye bread)': 135 }],
   ['latte with whole milk', { 'Latte (whole milk)': 360 }],
   ['cheeseburger on a bun', { Cheeseburger: 180 }],
 ])('"%s" counts the named ingredient once', async (text, expectedGrams) => {

@@ -29,9 +29,11 @@ function inferUnit({ food, isPlural }: MatchedFood, count: number): string {
   if (isPlural && count <= 1) return 'serving';
   const headNoun = tokenizeText(food.name.replace(/ \(.*/, '')).at(-1);
   if (headNoun && findPortion(food, headNoun.word)) return headNoun.word;
-  const isCountable =
-    count > 1 || headNoun?.isPlural || !MEASURE_UNITS.has(getUsualPortion(food).unit);
-  return (isCountable && findPiecePortion(food)?.unit) || 'serving';
+  if (count < 1) return 'serving';
+  // "A strawberry" is one berry, but "an orange chicken" is not one piece of it.
+  const isMeasured = MEASURE_UNITS.has(getUsualPortion(food).unit);
+  if (count === 1 && isMeasured && !headNoun?.isPlural) return 'serving';
+  return findPiecePortion(food)?.unit ?? 'serving';
 }
 
 /** A drink's ounces are fluid, and the grams of "a 30 g protein shake" are its protein. */
