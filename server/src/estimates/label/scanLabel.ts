@@ -1,0 +1,29 @@
+import type { Estimate } from '@weektide/core/api/food';
+import type { Image } from 'paddleocr';
+import type { OcrEngine } from './ocr/ocrEngine';
+import { cropImage } from './ocr/rectangle';
+import { straightenPage } from './ocr/straightenPage';
+import { recognizePage } from './recognizePage';
+import { locateTable } from './table/locateTable';
+import { parseLabel } from './table/parseLabel';
+
+/** Labels use condensed type, of which the recognizer drops characters. */
+const HORIZONTAL_STRETCH = 1.3;
+
+/** Reads the whole photo and, if that is not enough, a magnified crop of its table. */
+export async function scanLabel(engine: OcrEngine, photo: Image): Promise<Estimate | null> {
+  const page = await straightenPage(engine, photo);
+  const boxes = await recognizePage(engine, page);
+  const reading = parseLabel(boxes);
+  if (reading && !reading.isFallback) return reading.estimate;
+
+  const table = locateTable(boxes, page.image);
+  if (!table) return null;
+  const crop = cropImage(page.image, table);
+  const image = crop.resize({
+    width: Math.round(crop.width * HORIZONTAL_STRETCH),
+    height: crop.height,
+  });
+  const cropBoxes = await recognizePage(engine, { image, lines: await engine.detectLines(image) });
+  return (parseLabel(cropBoxes) ?? reading)?.estimate ?? null;
+}

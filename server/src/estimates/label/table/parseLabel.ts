@@ -1,0 +1,82 @@
+import type { Estimate } from '@weektide/core/api/food';
+import type { TextBox } from '../ocr/ocrEngine';
+import { groupIntoColumns } from './columns';
+import {
+  classifySingleColumn,
+  classifyTableColumns,
+  findHeaders,
+  type ColumnsByBasis,
+} from './headers';
+import { readColumn, type ColumnValues, type EnergyUnit } from './readColumn';
+import { findRowNames } from './rowNames';
+import { assignRows, type Cell } from './rows';
+import { countDisproportionateValues, findServingG } from './serving';
+import { tokenizeBoxes } from './tokens';
+import { findInlineColumn, findTableColumns } from './valueColumns';
+import { normalizeText } from './vocabulary';
+
+export interface LabelReading {
+  estimate: Estimate;
+  /** Whether the values are per 100 g only because the serving column was unreadable. */
+  isFallback: boolean;
+}
+
+/** A nutrition label does not name its product; the user can rename the meal on review. */
+const ESTIMATE_NAME = 'Packaged food';
+
+function buildEstimate(
+  values: ColumnValues,
+  basis: Estimate['basis'],
+  servingG?: number,
+): Estimate {
+  const { kcal, proteinG, carbsG, fatG, fiberG } = values;
+  return {
+    name: ESTIMATE_NAME,
+    kcal: Math.round(kcal),
+    proteinG,
+    carbsG,
+    fatG,
+    fiberG,
+    basis,
+    servingG,
+  };
+}
+
+function readColumns(
+  columns: ColumnsByBasis,
+  cells: Cell[],
+  energyUnit: EnergyUnit,
+): LabelReading | null {
+  const serving = columns.serving ? readColumn(columns.serving, energyUnit) : null;
+  const per100g = columns.per100g ? readColumn(columns.per100g, energyUnit) : null;
+  const mismatchCount = serving && per100g ? countDisproportionateValues(serving, per100g) : 0;
+  // One mismatch is a misreading in either column. Several mean another food, such as "with milk".
+  if (mismatchCount === 1) return null;
+
+  if (serving && mismatchCount === 0) {
+    const estimate = buildEstimate(serving, 'serving', findServingG(cells, serving, per100g));
+    return { estimate, isFallback: false };
+  }
+  if (!per100g) return null;
+  const estimate = buildEstimate(per100g, '100g', findServingG(cells, null, per100g));
+  return { estimate, isFallback: columns.serving !== undefined && !serving };
+}
+
+/** Returns null unless `boxes` hold energy, protein, carbohydrate and fat that agree, and their basis. */
+export function parseLabel(boxes: TextBox[]): LabelReading | null {
+  const tokens = tokenizeBoxes(boxes);
+  const cellColumns = assignRows(groupIntoColumns(tokens.amounts), findRowNames(tokens), boxes);
+  const cells = cellColumns.flat();
+
+  const pageText = normalizeText(boxes.map(({ text }) => text).join('\n'));
+  const headers = findHeaders(tokens.terms, cells, pageText);
+  const hasKcal = pageText.includes('kca') || cells.some(({ unit }) => unit === 'kcal');
+  const energyUnit =
+    pageText.includes('kj') && !hasKcal && !headers.isNutritionFacts ? 'kj' : 'kcal';
+
+  const inlineColumn = findInlineColumn(cells);
+  const columns = inlineColumn
+    ? classifySingleColumn(inlineColumn, headers)
+    : classifyTableColumns(findTableColumns(cellColumns), headers);
+  return readColumns(columns, cells, energyUnit);
+}

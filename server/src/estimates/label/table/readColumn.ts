@@ -1,0 +1,89 @@
+import { findMinimum } from '../collections';
+import { matchesEnergy, matchesEnergyClosely, type Composition } from './energyCheck';
+import { getGramDigits } from './quantities';
+import type { Cell } from './rows';
+import type { ValueColumn } from './valueColumns';
+import type { TermKind } from './vocabulary';
+
+export type EnergyUnit = 'kcal' | 'kj';
+export type ColumnValues = Composition & { kcal: number };
+
+const KJ_PER_KCAL = 4.184;
+/** Excludes the reference intake of 2,000 kcal, whose column also passes the energy check. */
+const MAX_KCAL = 1900;
+const ALIGNED_ROW_DISTANCE = 0.35;
+const FIELD_KINDS = [
+  ['proteinG', 'protein'],
+  ['carbsG', 'carbs'],
+  ['fatG', 'fat'],
+] as const;
+
+/** A total precedes its parts, so the highest well-aligned cell of a kind wins. */
+function readDigits(cells: Cell[], kind: TermKind): string | null {
+  const rowCells = cells.filter((cell) => cell.kind === kind);
+  const cell = findMinimum(rowCells, (cell) => Math.max(cell.rowDistance, ALIGNED_ROW_DISTANCE));
+  const isUnitExpected = cells.some(
+    (cell) => cell.unit === 'g' && cell.kind && cell.kind !== 'servingSize',
+  );
+  return cell ? getGramDigits(cell, isUnitExpected) : null;
+}
+
+function readGrams(cells: Cell[], kind: TermKind): number | undefined {
+  const digits = readDigits(cells, kind);
+  return digits === null ? undefined : Number(digits);
+}
+
+function readComposition(cells: Cell[]): Composition | null {
+  const [proteinG, carbsG, fatG] = FIELD_KINDS.map(([, kind]) => readGrams(cells, kind));
+  if (proteinG === undefined || carbsG === undefined || fatG === undefined) return null;
+  return {
+    proteinG,
+    carbsG,
+    fatG,
+    fiberG: readGrams(cells, 'fiber'),
+    polyolsG: readGrams(cells, 'polyols'),
+  };
+}
+
+/** Returns each composition that results from restoring one lost decimal point. */
+function listDecimalRepairs(cells: Cell[], composition: Composition): Composition[] {
+  return FIELD_KINDS.filter(([, kind]) => /^\d{2,3}$/.test(readDigits(cells, kind) ?? '')).map(
+    ([field]) => ({ ...composition, [field]: composition[field] / 10 }),
+  );
+}
+
+function listKcalCandidates(energyCells: Cell[], energyUnit: EnergyUnit): number[] {
+  const values = energyCells
+    .filter(({ unit }) => unit === energyUnit || unit === null)
+    .map(({ digits }) => Number(digits) / (energyUnit === 'kj' ? KJ_PER_KCAL : 1));
+  return [...new Set(values)].filter((kcal) => kcal <= MAX_KCAL);
+}
+
+/** Whether a printed kJ value fits the macronutrients too, but is not `values.kcal`. */
+function isContradictedByKj(values: ColumnValues, energyCells: Cell[]): boolean {
+  return energyCells
+    .filter(({ unit }) => unit === 'kj')
+    .map(({ digits }) => Number(digits) / KJ_PER_KCAL)
+    .some((kcal) => matchesEnergy(kcal, values) && Math.abs(kcal - values.kcal) > 2 + 0.04 * kcal);
+}
+
+/** Returns null unless exactly one reading of the column passes the energy check. */
+export function readColumn(
+  { cells, energyCells }: ValueColumn,
+  energyUnit: EnergyUnit,
+): ColumnValues | null {
+  const composition = readComposition(cells);
+  if (!composition) return null;
+
+  const kcalCandidates = listKcalCandidates(energyCells, energyUnit);
+  const literalReadings = kcalCandidates
+    .filter((kcal) => matchesEnergy(kcal, composition))
+    .map((kcal) => ({ ...composition, kcal }));
+  const repairedReadings = listDecimalRepairs(cells, composition).flatMap((repair) =>
+    kcalCandidates
+      .filter((kcal) => matchesEnergyClosely(kcal, repair))
+      .map((kcal) => ({ ...repair, kcal })),
+  );
+  const [reading, otherReading] = literalReadings.length > 0 ? literalReadings : repairedReadings;
+  return reading && !otherReading && !isContradictedByKj(reading, energyCells) ? reading : null;
+}

@@ -1,0 +1,82 @@
+import { findMinimum, sortBy } from '../collections';
+import type { Cell } from './rows';
+import { getHorizontalGap, type Span } from './tokens';
+import { MACRONUTRIENTS } from './vocabulary';
+
+/** The values for one amount of food. */
+export interface ValueColumn {
+  /** From top to bottom. */
+  cells: Cell[];
+  /** The highest macronutrient cell, which stands for the position of the column. */
+  topCell: Cell;
+  energyCells: Cell[];
+}
+
+/** In line heights. */
+const MAX_COLUMN_GAP = 2.5;
+const MAX_ENERGY_DISTANCE = 6;
+
+function isMacronutrient(cell: Cell): boolean {
+  return MACRONUTRIENTS.some((kind) => kind === cell.kind);
+}
+
+function isEnergy({ kind, unit }: Cell): boolean {
+  if (unit === null) return kind === 'energy';
+  return (unit === 'kcal' || unit === 'kj') && kind !== 'otherNutrient';
+}
+
+/** Returns the column that `span` is above or below, if any. */
+export function findColumnAt(columns: ValueColumn[], span: Span): ValueColumn | undefined {
+  return findMinimum(
+    columns.filter(({ topCell }) => getHorizontalGap(topCell, span) < MAX_COLUMN_GAP),
+    ({ topCell }) => getHorizontalGap(topCell, span),
+  );
+}
+
+/** "1603 kJ / 387 kcal" is wider than its column, so each half takes the position of the whole. */
+function getEnergySpan(cell: Cell, energyCells: Cell[]): Span {
+  const [first, second, third] = energyCells.filter(({ box }) => box === cell.box);
+  if (!first || !second || third || first.unit === second.unit) return cell;
+  return {
+    ...cell,
+    left: Math.min(first.left, second.left),
+    right: Math.max(first.right, second.right),
+  };
+}
+
+/** Returns the columns that hold at least two macronutrients, from left to right. */
+export function findTableColumns(cellColumns: Cell[][]): ValueColumn[] {
+  const columns = cellColumns.flatMap((cells): ValueColumn[] => {
+    const [topCell, ...lowerCells] = cells.filter(isMacronutrient);
+    const hasTwoKinds = topCell && lowerCells.some(({ kind }) => kind !== topCell.kind);
+    return hasTwoKinds ? [{ cells, topCell, energyCells: [] }] : [];
+  });
+  const energyCells = cellColumns.flat().filter(isEnergy);
+  return columns.map((column) => ({
+    ...column,
+    energyCells: energyCells.filter(
+      (cell) =>
+        findColumnAt(columns, getEnergySpan(cell, energyCells)) === column &&
+        Math.abs(cell.centerY - column.topCell.centerY) < MAX_ENERGY_DISTANCE * cell.box.height,
+    ),
+  }));
+}
+
+/** Returns the values of a label that prints each one right after its name, or null. */
+export function findInlineColumn(allCells: Cell[]): ValueColumn | null {
+  const sortedCells = sortBy(allCells, ({ centerY }) => centerY);
+  // Requiring "g", or a 9 misread for it, skips the footnote "Fat 9 • Carbohydrate 4 • Protein 4".
+  const cells = sortedCells.filter(
+    ({ isInline, unit, digits }) => isInline && (unit === 'g' || /\d9$/.test(digits)),
+  );
+  const topCell = cells.find(isMacronutrient);
+  const topEnergyCell = sortedCells.find((cell) => cell.kind === 'energy' && isEnergy(cell));
+  const isComplete = MACRONUTRIENTS.every((kind) => cells.some((cell) => cell.kind === kind));
+  if (!topCell || !topEnergyCell || !isComplete) return null;
+
+  const energyRow = sortedCells.filter(
+    (cell) =>
+      isEnergy(cell) && Math.abs(cell.centerY - topEnergyCell.centerY) < 1.5 * cell.box.height,
+  );
+  return { cells, topCell, energyCells: energyRow };
+}
