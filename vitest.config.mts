@@ -14,6 +14,8 @@ export default defineConfig({
   test: {
     include: ['{core,server,dev,bench}/**/*.test.ts', 'mobile/test/node/**/*.test.ts'],
     globalSetup: 'server/test/globalSetup.ts',
+    // Lets a worker thread load a `*.worker.ts` file.
+    execArgv: ['--import', 'tsx'],
     env: { TZ: 'America/New_York' },
     testTimeout: 60_000,
     hookTimeout: 60_000,

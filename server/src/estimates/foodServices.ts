@@ -4,6 +4,7 @@ import { createFoodCatalog } from '../foods/foodCatalog';
 import type { FoodCatalog } from '../foods/foodEntry';
 import { searchImportedFoods } from '../foods/importedFoods';
 import type { Estimators } from './estimator';
+import { createLabelEstimator } from './label/labelEstimator';
 import { createPhotoEstimator } from './photo/photoEstimator';
 import { createTextEstimator } from './text/textEstimator';
 
@@ -19,7 +20,7 @@ export function createFoodServices(
   environment: NodeJS.ProcessEnv,
 ): FoodServices {
   const bundledFoods = loadBundledFoods();
-  const label = { estimate: () => Promise.resolve(null), close: () => Promise.resolve() };
+  const label = createLabelEstimator();
   return {
     foodCatalog: createFoodCatalog(database, bundledFoods),
     estimators: {
