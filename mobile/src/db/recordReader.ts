@@ -1,7 +1,9 @@
 import type { CalendarDate, DateRange } from '@weektide/core/calendar/calendarDate';
+import type { DailyIntake } from '@weektide/core/nutrition/intake';
 import type { Payload, RecordType, StoredRecord } from '@weektide/core/records/recordTypes';
 import { and, between, desc, lte, sql } from 'drizzle-orm';
 import type { Database } from './database';
+import { prepareIntakeQuery } from './intakeQuery';
 import { MATCHES_KEY, MATCHES_TYPE, parsePayload } from './recordRows';
 import { records } from './schema';
 import { prepareStreakQuery } from './streakQuery';
@@ -21,6 +23,8 @@ export interface RecordReader {
   ) => StoredRecord<Type>[];
   /** Returns the date of the oldest record of `type`. */
   getFirstDate: (type: RecordType) => CalendarDate | undefined;
+  /** Oldest first: the totals of each date in `range` that has a meal or water entry. */
+  listDailyIntake: (range: DateRange) => DailyIntake[];
   /** Counts the consecutive days with a log that end on `today` or the day before. */
   countStreakDays: (today: CalendarDate) => number;
 }
@@ -72,6 +76,7 @@ export function createRecordReader(database: Database): RecordReader {
     listInRange: (type, range) => parseRows(selectInRange.all({ type, ...range })),
     listLatest: (type, count, to = MAX_DATE) => parseRows(selectLatest.all({ type, count, to })),
     getFirstDate: (type) => selectFirstDate.get({ type })?.firstDate ?? undefined,
+    listDailyIntake: prepareIntakeQuery(database),
     countStreakDays: prepareStreakQuery(database),
   };
 }

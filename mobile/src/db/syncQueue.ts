@@ -10,6 +10,8 @@ export interface SyncQueue {
   countPendingWrites: () => number;
   /** Writes that the server refused. They stay on the phone, outside the queue. */
   listRejectedWrites: () => Write[];
+  /** Queues the rejected writes again, unchanged, for a server that has since been updated. */
+  requeueRejectedWrites: () => void;
   /** Dequeues each of `writes` that has a result, unless its record was edited while in flight. */
   storePushResults: (writes: Write[], results: WriteResult[]) => void;
 }
@@ -33,6 +35,11 @@ export function createSyncQueue(database: Database): SyncQueue {
     .from(records)
     .where(isNotNull(records.rejectionCode))
     .prepare();
+  const requeueRejected = database
+    .update(records)
+    .set({ queueIndex: sql`rowid`, rejectionCode: null })
+    .where(isNotNull(records.rejectionCode))
+    .prepare();
   const dequeueWrite = database
     .update(records)
     .set({ queueIndex: null, rejectionCode: sql`${sql.placeholder('rejectionCode')}` })
@@ -43,6 +50,7 @@ export function createSyncQueue(database: Database): SyncQueue {
     listPendingWrites: (maxCount) => selectPending.all({ maxCount }).map(deserializeWrite),
     countPendingWrites: () => selectPendingCount.get()?.rowCount ?? 0,
     listRejectedWrites: () => selectRejected.all().map(deserializeWrite),
+    requeueRejectedWrites: () => requeueRejected.run(),
     storePushResults(writes, results) {
       const resultsByWriteId = new Map(results.map((result) => [result.writeId, result]));
       database.$client.withTransactionSync(() => {

@@ -56,7 +56,14 @@ export const expoFileExchange: FileExchange = {
   },
   async sharePdf({ fileName, html, page: { widthPt, heightPt, marginPt } }) {
     const margins = { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt };
-    const { uri } = await printToFileAsync({ html, width: widthPt, height: heightPt, margins });
+    const { uri } = await printToFileAsync({
+      html,
+      width: widthPt,
+      height: heightPt,
+      margins,
+      // Android's WebView otherwise scales text by the system font size, which overflows the page.
+      textZoom: 100,
+    });
     const printedFile = new File(uri);
     const namedUri = writeShareFile(fileName, await printedFile.bytes());
     printedFile.delete();
