@@ -34,6 +34,13 @@ export function createTestPhone({
     return () => void events.off(eventName, listener);
   }
 
+  /** Reads from SQLite without the app's own queries. */
+  function selectColumn(query, parameters = []) {
+    return [...phone.services.sqliteFiles.databases.values()]
+      .flatMap((database) => database.exec(query, parameters))
+      .flatMap(({ values }) => values.flat());
+  }
+
   const phone = {
     now: new Date(now),
     locale: { ...DEFAULT_LOCALE, ...locale },
@@ -46,16 +53,13 @@ export function createTestPhone({
       events.emit('connectivity', isOnline);
     },
     enterForeground: () => void events.emit('foreground'),
-    /** Returns the stored payloads of `type`, read from SQLite without the app's own queries. */
     listPayloads: (type) =>
-      [...phone.services.sqliteFiles.databases.values()]
-        .flatMap((database) =>
-          database.exec(
-            'select payload from records where type = ? and payload is not null order by date, rowid',
-            [type],
-          ),
-        )
-        .flatMap(({ values }) => values.map(([payload]) => JSON.parse(payload))),
+      selectColumn(
+        'select payload from records where type = ? and payload is not null order by date, rowid',
+        [type],
+      ).map((payload) => JSON.parse(payload)),
+    countQueuedWrites: () =>
+      selectColumn('select id from records where queue_index is not null').length,
     services: {
       ...createFakeCameraServices(),
       serverUrl,
