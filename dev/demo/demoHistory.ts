@@ -54,7 +54,7 @@ function buildAccountRecords(startDate: CalendarDate): RecordChange[] {
     startDate,
     startWeightKg: START_WEIGHT_KG,
     goalWeightKg: 76,
-    activity: 'low',
+    activity: 'moderate',
   };
   const { targets } = calculateTargets(profile, START_WEIGHT_KG, startDate);
   const libraryItems = Object.entries(DEMO_FOODS).flatMap(([slot, foods]) =>

@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   return (
     <View style={styles.container}>
       <IconTile icon={icon} />
-      <AppText variant="heading" align="center">
+      <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
       <Caption align="center">{message}</Caption>

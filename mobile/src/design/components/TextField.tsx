@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: 48,
     padding: spacing.md,
     borderRadius: radius.input,

@@ -26,5 +26,5 @@ export function AnimatedText({
 }
 
 const styles = StyleSheet.create({
-  text: { padding: 0, pointerEvents: 'none', fontVariant: ['tabular-nums'] },
+  text: { padding: 0, pointerEvents: 'none' },
 });

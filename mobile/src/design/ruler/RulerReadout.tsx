@@ -59,6 +59,12 @@ export function RulerReadout({
 
 const styles = StyleSheet.create({
   readout: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
-  value: { height: 68, fontFamily: fonts.bold, fontSize: FONT_SIZE, textAlign: 'right' },
+  value: {
+    height: 68,
+    fontFamily: fonts.bold,
+    fontSize: FONT_SIZE,
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
   unit: { flexShrink: 0, marginLeft: spacing.sm, marginBottom: spacing.sm },
 });

@@ -30,7 +30,6 @@ export function TargetsCard({ title, calculation, units }: TargetsCardProps): Re
       color: 'protein',
       parts: [{ value: formatNumber(targets.proteinG), unit: 'g' }],
     },
-    { label: 'Water', color: 'primary', parts: getWaterParts(targets.waterMl, units.waterUnit) },
     { label: 'Carbs', color: 'carbs', parts: [{ value: formatNumber(targets.carbsG), unit: 'g' }] },
     { label: 'Fat', color: 'fat', parts: [{ value: formatNumber(targets.fatG), unit: 'g' }] },
     {
@@ -38,6 +37,7 @@ export function TargetsCard({ title, calculation, units }: TargetsCardProps): Re
       color: 'textSecondary',
       parts: [{ value: formatNumber(targets.fiberG), unit: 'g' }],
     },
+    { label: 'Water', color: 'primary', parts: getWaterParts(targets.waterMl, units.waterUnit) },
   ] as const;
 
   return (
@@ -65,5 +65,5 @@ export function TargetsCard({ title, calculation, units }: TargetsCardProps): Re
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { minWidth: '33%', paddingRight: spacing.xs },
+  cell: { minWidth: '50%', paddingRight: spacing.xs },
 });

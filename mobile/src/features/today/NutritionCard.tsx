@@ -16,7 +16,7 @@ import { useTargets } from '@/services/records/usePlan';
 import { useRecordsOnDate } from '@/services/records/useRecords';
 
 /** Ring diameters as fractions of the card's width. With large text, the rings take two rows. */
-const RING_FRACTIONS = { major: 0.265, minor: 0.2, twoRows: 0.44 };
+const RING_FRACTIONS = { major: 0.26, minor: 0.21, twoRows: 0.44 };
 
 interface NutrientRingProps {
   label: string;
@@ -39,7 +39,7 @@ function NutrientRing({
   const amountText = `${formatNumber(amount)} ${unit}`.trim();
   const targetText = `of ${formatNumber(target)}`;
   const amountSize = size * 0.22;
-  const targetSize = Math.max(9, size * 0.135);
+  const targetSize = Math.max(10, size * 0.15);
 
   return (
     <View

@@ -99,8 +99,9 @@ export function TodayHero({ date }: { date: CalendarDate }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: spacing.sm },
-  titleRow: { minHeight: 44, paddingLeft: spacing.lg + spacing.xs, paddingRight: spacing.lg },
+  titleRow: { minHeight: 48, paddingLeft: spacing.lg + spacing.xs, paddingRight: spacing.lg },
   dateRow: {
+    marginTop: -spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg + spacing.xs,
