@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { render, screen } from '@testing-library/react-native';
 import { buildPlan, buildProfile, buildTargets } from '@weektide/core/test/builders';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { App } from '@/App';
 import { createSessionManager } from '@/services/session/sessionManager';
 import { createStubServer } from './fakes/stubServer';
@@ -18,9 +19,14 @@ const routes = Object.assign((key) => jest.requireActual(path.join(ROUTES_DIRECT
   keys: () => routeKeys,
 });
 
-/** Launches the app on `phone`, in whatever state its storage is. */
+/** Launches the app on `phone`, in whatever state its storage is. Animations end at once. */
 export async function launchApp(phone) {
-  render(<App services={phone.services} routes={routes} />);
+  render(
+    <>
+      <ReducedMotionConfig mode={ReduceMotion.Always} />
+      <App services={phone.services} routes={routes} />
+    </>,
+  );
   await screen.findAllByRole('heading');
   await runAndSettle();
 }

@@ -1,10 +1,13 @@
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 configure({ asyncUtilTimeout: 15_000 });
+// ReducedMotionConfig logs a warning at each launch.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // A native build embeds the app config, from which expo-linking reads the URL scheme.
 jest.mock('expo-constants', () => ({

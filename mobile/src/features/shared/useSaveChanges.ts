@@ -1,6 +1,7 @@
 import { isLogType, type RecordChange } from '@weektide/core/records/recordTypes';
 import { useNavigation } from 'expo-router';
 import { useSetToast } from '@/design/toast/ToastProvider';
+import { useCheckIsCurrentRoute } from '@/design/useCloseScreen';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
 import { useLoggingGate } from './loggingGate';
@@ -50,11 +51,12 @@ export function useSaveChanges(): SaveChanges {
   };
 }
 
-/** Saves and then leaves the route. A second press finds the route unfocused and does nothing. */
+/** Saves and then leaves the route. A second press does nothing. */
 export function useSaveAndClose(): (changes: RecordChange[], message: string) => void {
   const saveChanges = useSaveChanges();
   const navigation = useNavigation();
+  const checkIsCurrentRoute = useCheckIsCurrentRoute();
   return (changes, message) => {
-    if (navigation.isFocused() && saveChanges(changes, message)) navigation.goBack();
+    if (checkIsCurrentRoute() && saveChanges(changes, message)) navigation.goBack();
   };
 }
