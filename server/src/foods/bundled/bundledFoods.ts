@@ -32,11 +32,10 @@ export function loadBundledFoods(): BundledFoods {
     search(query) {
       const namedFood = everydayNames.findByWords(splitWords(query));
       for (const mode of [MATCH_MODES.prefix, MATCH_MODES.oneTypo, MATCH_MODES.twoTypos]) {
-        const foods = new Set([
-          ...(namedFood ? [namedFood] : []),
-          ...searchEveryday(query, mode),
-          ...searchSr28(query, mode),
-        ]);
+        const foods = new Set([...(namedFood ? [namedFood] : []), ...searchEveryday(query, mode)]);
+        // A short prefix matches thousands of SR28 foods, none of which would be returned.
+        if (foods.size < MAX_RESULT_COUNT)
+          searchSr28(query, mode).forEach((food) => foods.add(food));
         if (foods.size > 0) return [...foods].slice(0, MAX_RESULT_COUNT);
       }
       return [];
