@@ -71,7 +71,7 @@ function formatLogTable(logType: LogType, records: TypedRecord[]): string {
 }
 
 /** Returns a ZIP archive with one CSV file per type of log and a JSON file of all `records`. */
-export function buildExport(records: TypedRecord[], now: Date): Uint8Array {
+export function buildExport(records: TypedRecord[], now: Date): Uint8Array<ArrayBuffer> {
   const files: Zippable = { [RECORDS_FILE_NAME]: strToU8(formatRecordsFile(records, now)) };
   for (const logType of LOG_TYPES) {
     files[LOG_TABLES[logType].fileName] = strToU8(formatLogTable(logType, records));

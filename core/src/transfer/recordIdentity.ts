@@ -1,4 +1,5 @@
 import { getSideEffectId } from '../symptoms/symptoms';
+import { hashText } from './hashText';
 import type { LogEntry, LogRecord } from './importTypes';
 
 /** Returns the id of a type that is logged once a day, or null for other types. */
@@ -20,15 +21,6 @@ function getContentKey(entry: LogEntry): string {
     default:
       return `${type} ${findDailyId(entry)}`;
   }
-}
-
-/** 32-bit FNV-1a over UTF-16 code units. A hash has to be distinct only within one date. */
-function hashText(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return (hash >>> 0).toString(36);
 }
 
 /** Derives each id from the entry's content and its occurrence index among equal entries. */

@@ -1,0 +1,56 @@
+import type { DateRange } from '@weektide/core/calendar/calendarDate';
+import type { Formatter } from '@weektide/core/format/formatter';
+import { findDateRange } from '@weektide/core/transfer/importSummary';
+import type { LogRecord } from '@weektide/core/transfer/importTypes';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/design/components/AppText';
+import { Banner } from '@/design/components/Banner';
+import { Caption } from '@/design/components/Caption';
+import { Card } from '@/design/components/Card';
+import { useAnnouncement } from '@/design/useAnnouncement';
+import { useFormatter } from '@/services/calendar/calendarContext';
+import { formatEntryCount } from './entryText';
+
+interface SummaryCardProps {
+  fileName: string;
+  newRecords: LogRecord[];
+  existingCount: number;
+}
+
+function formatDateRange({ from, to }: DateRange, formatter: Formatter): string {
+  const dates = from === to ? [from] : [from, to];
+  return dates.map((date) => formatter.formatDate(date, 'shortWithYear')).join(' – ');
+}
+
+export function SummaryCard({
+  fileName,
+  newRecords,
+  existingCount,
+}: SummaryCardProps): ReactElement {
+  const formatter = useFormatter();
+  const range = findDateRange(newRecords);
+  const title = range
+    ? `${formatEntryCount(newRecords.length, formatter)} to add`
+    : 'Nothing to add';
+  useAnnouncement(title);
+
+  return (
+    <Card>
+      <View>
+        <Caption>{fileName}</Caption>
+        <AppText role="heading" variant="display">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">
+          {range ? formatDateRange(range, formatter) : 'This file has no new entries.'}
+        </AppText>
+      </View>
+      {existingCount > 0 && (
+        <Banner
+          message={`You already have ${formatEntryCount(existingCount, formatter)} from this file. What you have logged stays as it is.`}
+        />
+      )}
+    </Card>
+  );
+}

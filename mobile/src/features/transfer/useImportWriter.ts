@@ -1,0 +1,83 @@
+import type { LogRecord } from '@weektide/core/transfer/importTypes';
+import {
+  createDigest,
+  listUndoChanges,
+  type RecordDigest,
+} from '@weektide/core/transfer/importUndo';
+import { useState } from 'react';
+import { useSetToast } from '@/design/toast/ToastProvider';
+import { useFormatter } from '@/services/calendar/calendarContext';
+import { useServices } from '@/services/services';
+import { useSession } from '@/services/session/sessionContext';
+import { useSaveChanges } from '../shared/useSaveChanges';
+import { formatEntryCount } from './entryText';
+import { listNewRecords } from './recordQueries';
+import { useExclusiveTask } from './useExclusiveTask';
+
+const LAST_IMPORT_KEY = 'lastImport';
+
+export interface SavedImport {
+  fileName: string;
+  digests: RecordDigest[];
+}
+
+interface ImportWriter {
+  /** Stays on this phone until it is undone or another file is imported. */
+  lastImport: SavedImport | null;
+  isWriting: boolean;
+  /** Calls `onSaved` unless the user was shown the paywall or an error. */
+  saveImport: (fileName: string, records: LogRecord[], onSaved: () => void) => void;
+  undoImport: () => void;
+}
+
+export function useImportWriter(): ImportWriter {
+  const { records: reader, localValues } = useSession().database;
+  const { requestConfirmation } = useServices();
+  const saveChanges = useSaveChanges();
+  const setToast = useSetToast();
+  const formatter = useFormatter();
+  const { isRunning: isWriting, runTask } = useExclusiveTask();
+  const [lastImport, setLastImport] = useState(() =>
+    localValues.getValue<SavedImport>(LAST_IMPORT_KEY),
+  );
+
+  function storeLastImport(savedImport: SavedImport): void {
+    setLastImport(savedImport);
+    localValues.setValue(LAST_IMPORT_KEY, savedImport);
+  }
+
+  function saveRecords(fileName: string, records: LogRecord[], onSaved: () => void): void {
+    // Not the preview's list: a sync can have added records since it rendered.
+    const newRecords = listNewRecords(reader, records);
+    if (newRecords.length === 0 || !saveChanges(newRecords)) return;
+    onSaved();
+    storeLastImport({ fileName, digests: newRecords.map(createDigest) });
+    setToast({ message: 'Import complete' });
+  }
+
+  function deleteRecords({ fileName, digests }: SavedImport): void {
+    const changes = listUndoChanges(digests, reader.getById);
+    if (!saveChanges(changes)) return;
+    storeLastImport({ fileName, digests: [] });
+    setToast({ message: `${formatEntryCount(changes.length, formatter)} removed` });
+  }
+
+  async function undoImport(): Promise<void> {
+    if (!lastImport) return;
+    const isConfirmed = await requestConfirmation({
+      title: 'Undo this import?',
+      message: `The entries from ${lastImport.fileName} will be removed. Any that you have edited will stay.`,
+      confirmLabel: 'Remove entries',
+      isDestructive: true,
+    });
+    if (isConfirmed) runTask(() => deleteRecords(lastImport));
+  }
+
+  return {
+    lastImport: lastImport?.digests.length ? lastImport : null,
+    isWriting,
+    saveImport: (fileName, records, onSaved) =>
+      runTask(() => saveRecords(fileName, records, onSaved)),
+    undoImport: () => void undoImport(),
+  };
+}
