@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -6,9 +5,7 @@ import { useLayoutWidth } from '../useLayoutWidth';
 import { ChartAxes } from './ChartAxes';
 import { ChartTouchLayer } from './ChartTouchLayer';
 import type { Axis, ChartReading, Plot } from './chartTypes';
-
-const MARGINS = { top: 28, right: 8, bottom: 28, left: 8 };
-const LABEL_CHARACTER_WIDTH = 7;
+import { createPlot } from './plotGeometry';
 
 interface ChartProps {
   /** What the chart shows, for screen readers. */
@@ -31,18 +28,7 @@ export function Chart({
   children,
 }: ChartProps): ReactElement {
   const { width, onLayout } = useLayoutWidth();
-  const labelLength = Math.max(0, ...yAxis.ticks.map(({ label = '' }) => label.length));
-  const left = MARGINS.left + labelLength * LABEL_CHARACTER_WIDTH;
-  const right = width - MARGINS.right;
-  const bottom = height - MARGINS.bottom;
-  const plot: Plot = {
-    left,
-    right,
-    top: MARGINS.top,
-    bottom,
-    scaleX: scaleLinear(xAxis.domain, [left, right]),
-    scaleY: scaleLinear(yAxis.domain, [bottom, MARGINS.top]),
-  };
+  const plot = createPlot({ width, height }, xAxis, yAxis);
 
   return (
     <View accessible role="img" aria-label={summary} onLayout={onLayout}>

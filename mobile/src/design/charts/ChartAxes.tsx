@@ -1,17 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
-import { Line, type TextAnchor } from 'react-native-svg';
+import { Line } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { ChartLabel } from './ChartLabel';
 import type { Axis, Plot } from './chartTypes';
-
-/** Half the width of the longest x label. */
-const EDGE_DISTANCE = 26;
-
-/** Aligns a label that is near an edge inward, so that it is not clipped. */
-function getTextAnchor(x: number, plot: Plot): TextAnchor {
-  if (x < EDGE_DISTANCE) return 'start';
-  return x > plot.right - EDGE_DISTANCE ? 'end' : 'middle';
-}
+import { layOutAxisLabels } from './labelLayout';
 
 export function ChartAxes({
   plot,
@@ -23,7 +15,7 @@ export function ChartAxes({
   yAxis: Axis;
 }): ReactElement {
   const { colors } = useTheme();
-  const { scaleX, scaleY } = plot;
+  const { scaleY } = plot;
   return (
     <>
       {yAxis.ticks.map(({ value, label }) => (
@@ -41,15 +33,9 @@ export function ChartAxes({
           </ChartLabel>
         </Fragment>
       ))}
-      {xAxis.ticks.map(({ value, label, isEmphasized }) => (
-        <ChartLabel
-          key={value}
-          x={scaleX(value)}
-          y={plot.bottom + 22}
-          textAnchor={getTextAnchor(scaleX(value), plot)}
-          isEmphasized={isEmphasized}
-        >
-          {label}
+      {layOutAxisLabels(plot, xAxis.ticks).map(({ text, ...labelProps }) => (
+        <ChartLabel key={labelProps.x} y={plot.bottom + 22} {...labelProps}>
+          {text}
         </ChartLabel>
       ))}
     </>

@@ -1,8 +1,12 @@
-import { area, curveLinear, curveMonotoneX, line } from 'd3-shape';
+import { area } from 'd3-shape';
 import { useId, type ReactElement } from 'react';
-import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useTheme, type ColorName } from '../theme';
 import type { ChartPoint, Plot } from './chartTypes';
+import { buildDotsPath, buildLinePath } from './plotGeometry';
+
+const SCATTER_RADIUS = 2.5;
+const BAR_WIDTH = 20;
 
 interface SeriesProps {
   plot: Plot;
@@ -18,13 +22,9 @@ export function ChartLine({
   isSmooth,
 }: SeriesProps & { isDotted?: boolean; isSmooth?: boolean }): ReactElement {
   const { colors } = useTheme();
-  const buildPath = line<ChartPoint>(
-    ({ x }) => plot.scaleX(x),
-    ({ y }) => plot.scaleY(y),
-  ).curve(isSmooth ? curveMonotoneX : curveLinear);
   return (
     <Path
-      d={buildPath(points) ?? ''}
+      d={buildLinePath(plot, points, isSmooth)}
       fill="none"
       stroke={colors[color]}
       strokeWidth={isDotted ? 2 : 3}
@@ -55,6 +55,29 @@ export function ChartArea({ plot, points, color = 'primary' }: SeriesProps): Rea
       <Path d={buildPath(points) ?? ''} fill={`url(#${gradientId})`} />
     </>
   );
+}
+
+/** Small faint dots, for the measurements behind a trend. */
+export function ChartScatter({ plot, points, color = 'primary' }: SeriesProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Path d={buildDotsPath(plot, points, SCATTER_RADIUS)} fill={colors[color]} opacity={0.35} />
+  );
+}
+
+export function ChartBars({ plot, points, color = 'primary' }: SeriesProps): ReactElement[] {
+  const { colors } = useTheme();
+  return points.map(({ x, y }) => (
+    <Rect
+      key={x}
+      x={plot.scaleX(x) - BAR_WIDTH / 2}
+      y={plot.scaleY(y)}
+      width={BAR_WIDTH}
+      height={plot.bottom - plot.scaleY(y)}
+      rx={6}
+      fill={colors[color]}
+    />
+  ));
 }
 
 /** Marks one point, such as today's value. */

@@ -26,20 +26,20 @@ export function ChartTouchLayer({
   readings: ChartReading[];
 }): ReactElement {
   const { colors } = useTheme();
-  const [selectedLabel, setSelectedLabel] = useState<string>();
-  const reading = readings.find(({ label }) => label === selectedLabel);
+  const [selectedX, setSelectedX] = useState<number>();
+  const reading = readings.find(({ x }) => x === selectedX);
 
   const dragGesture = Gesture.Pan()
     .withTestId('chart')
     .runOnJS(true)
     .activeOffsetX([-spacing.sm, spacing.sm])
     .failOffsetY([-spacing.md, spacing.md])
-    .onUpdate(({ x }) => setSelectedLabel(findNearestReading(readings, plot, x)?.label));
+    .onUpdate(({ x }) => setSelectedX(findNearestReading(readings, plot, x)?.x));
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ x }) => {
       const tappedReading = findNearestReading(readings, plot, x);
-      setSelectedLabel(tappedReading === reading ? undefined : tappedReading?.label);
+      setSelectedX(tappedReading === reading ? undefined : tappedReading?.x);
     });
 
   return (
@@ -63,7 +63,7 @@ export function ChartTouchLayer({
                 color="onToast"
                 maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
               >
-                {reading.label}
+                {typeof reading.label === 'string' ? reading.label : reading.label()}
               </AppText>
             </View>
           </>

@@ -6,7 +6,8 @@ export interface ChartPoint {
 
 /** A point whose `label` appears when the user touches the chart near it. */
 export interface ChartReading extends ChartPoint {
-  label: string;
+  /** A function is called only on touch, which spares a long series its date formatting. */
+  label: string | (() => string);
 }
 
 export interface AxisTick {
