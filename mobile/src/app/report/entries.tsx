@@ -1,0 +1,1 @@
+export { ReportEntriesScreen as default } from '@/features/report/ReportEntriesScreen';

@@ -1,0 +1,41 @@
+import {
+  buildProgressChart,
+  type ChartSpan,
+  type TreatmentHistory,
+} from '@weektide/core/progress/weightChart';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Caption } from '@/design/components/Caption';
+import { Card } from '@/design/components/Card';
+import { SegmentedControl, type SegmentOption } from '@/design/components/SegmentedControl';
+import { useToday } from '@/services/calendar/calendarContext';
+import { ProgressChartView } from './ProgressChartView';
+
+const RECENT_SPAN_OPTIONS: SegmentOption<ChartSpan>[] = [
+  { value: 'month', label: 'Month' },
+  { value: 'quarter', label: '3 months' },
+  { value: 'year', label: 'Year' },
+];
+
+export function WeightChartCard({ history }: { history: TreatmentHistory }): ReactElement {
+  const today = useToday();
+  const [span, setSpan] = useState<ChartSpan>('all');
+  const chart = useMemo(() => buildProgressChart(history, span, today), [history, span, today]);
+  const hasProjection = chart.projection.length > 0;
+
+  return (
+    <Card>
+      <SegmentedControl<ChartSpan>
+        label="Chart range"
+        options={[
+          ...RECENT_SPAN_OPTIONS,
+          { value: 'all', label: hasProjection ? 'To goal' : 'All' },
+        ]}
+        value={span}
+        onChange={setSpan}
+      />
+      {chart.points.length === 0 && <Caption>No weigh-ins in this period.</Caption>}
+      <ProgressChartView chart={chart} latest={history.latest} isGoalRequired={span === 'all'} />
+      {hasProjection && <Caption>The projection is only an estimate.</Caption>}
+    </Card>
+  );
+}

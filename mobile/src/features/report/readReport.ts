@@ -1,0 +1,48 @@
+import type { CalendarDate, DateRange } from '@weektide/core/calendar/calendarDate';
+import { listDosePeriods } from '@weektide/core/progress/dosePeriods';
+import type { Profile } from '@weektide/core/records/profile';
+import { LOG_TYPES } from '@weektide/core/records/recordTypes';
+import { buildReport, type Report, type ReportFilter } from '@weektide/core/report/report';
+import { buildReportEntry, type ReportEntry } from '@weektide/core/report/reportEntries';
+import type { RecordReader } from '@/db/recordReader';
+import { readAllDoses } from '../progress/treatmentHistory';
+
+export const REPORT_TYPES = [...LOG_TYPES, 'medicationPlan'] as const;
+
+/** Returns the date of the oldest log or medication plan, or `startDate` if that is earlier. */
+export function readFirstDate(records: RecordReader, startDate: CalendarDate): CalendarDate {
+  return REPORT_TYPES.flatMap((type) => records.getFirstDate(type) ?? []).reduce(
+    (earliest, date) => (date < earliest ? date : earliest),
+    startDate,
+  );
+}
+
+export function readReport(
+  records: RecordReader,
+  profile: Profile,
+  filter: ReportFilter,
+  timeZone: string,
+): Report {
+  const range = { from: filter.from, to: filter.to };
+  const sources = {
+    profile,
+    plans: records.listAll('medicationPlan').map(({ payload }) => payload),
+    doses: readAllDoses(records, timeZone),
+    sideEffects: records.listInRange('sideEffect', range).map(({ payload }) => payload),
+    weighIns: records.listInRange('weight', range).map(({ payload }) => payload),
+    dailyIntake: records.listDailyIntake(range),
+  };
+  return buildReport(sources, filter);
+}
+
+/** Returns the side effects in `range`, oldest first, without the rest of a report. */
+export function readEntries(
+  records: RecordReader,
+  range: DateRange,
+  timeZone: string,
+): ReportEntry[] {
+  const periods = listDosePeriods(readAllDoses(records, timeZone), range.to);
+  return records
+    .listInRange('sideEffect', range)
+    .map(({ payload }) => buildReportEntry(payload, periods));
+}

@@ -1,0 +1,67 @@
+import { getPaperSize, PAGE_MARGIN_PT } from '@weektide/core/report/export/paperSize';
+import { buildReportDocument } from '@weektide/core/report/export/reportDocument';
+import { renderReportHtml } from '@weektide/core/report/export/reportHtml';
+import { renderReportText } from '@weektide/core/report/export/reportText';
+import type { Report } from '@weektide/core/report/report';
+import { useRef, useState } from 'react';
+import { useSetToast } from '@/design/toast/ToastProvider';
+import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
+import { usePreferences } from '@/services/records/usePlan';
+import { useServices } from '@/services/services';
+import { renderWeightChartSvg } from './weightChartSvg';
+
+type ReportFormat = 'pdf' | 'text';
+
+interface ReportSharing {
+  /** The format that is being shared. Further calls of `shareReport` do nothing until it is null. */
+  pendingFormat: ReportFormat | null;
+  shareReport: (format: ReportFormat) => Promise<void>;
+}
+
+export function useShareReport(report: Report): ReportSharing {
+  const { fileExchange, reportError } = useServices();
+  const { regionCode } = useLocale();
+  const preferences = usePreferences();
+  const formatter = useFormatter();
+  const setToast = useSetToast();
+  const [pendingFormat, setPendingFormat] = useState<ReportFormat | null>(null);
+  // State would still be null for a second tap that arrives before the next render.
+  const isPendingRef = useRef(false);
+
+  function openShareSheet(format: ReportFormat): Promise<void> {
+    const document = buildReportDocument(report, preferences, formatter);
+    const baseName = `weektide-report-${report.range.to}`;
+    if (format === 'text') {
+      const content = renderReportText(document);
+      return fileExchange.shareFile({
+        fileName: `${baseName}.txt`,
+        mimeType: 'text/plain',
+        content,
+      });
+    }
+    const chartSvg = renderWeightChartSvg(report.weightChart, preferences.weightUnit, formatter);
+    return fileExchange.sharePdf({
+      fileName: `${baseName}.pdf`,
+      html: renderReportHtml(document, chartSvg),
+      page: { ...getPaperSize(regionCode), marginPt: PAGE_MARGIN_PT },
+    });
+  }
+
+  async function shareReport(format: ReportFormat): Promise<void> {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setPendingFormat(format);
+    try {
+      await openShareSheet(format);
+    } catch (error) {
+      reportError(error);
+      setToast({
+        message: "Couldn't share the report. Check that your phone has free space, then try again.",
+      });
+    }
+    isPendingRef.current = false;
+    setPendingFormat(null);
+  }
+
+  return { pendingFormat, shareReport };
+}
