@@ -13,8 +13,8 @@ export interface MatchedMention extends Mention {
 
 type LinkedMatch = MatchedFood & { link: Link };
 
-/** Milk or cream added to one of these is a splash. */
-const TAKES_SPLASH_PATTERN = /\b(coffee|espresso|tea|eggs|potato)$/i;
+const HOT_DRINK_PATTERN = /\b(coffee|espresso|tea)$/i;
+const DISHES_MADE_WITH_MILK = ['Omelet', 'Scrambled eggs', 'Mashed potato'];
 
 /** Whether `mention` extends a list that follows "with", rather than starting another dish. */
 function continuesList({ link, terms }: Mention, nextLink: Link | undefined): boolean {
@@ -69,7 +69,10 @@ function applyExclusions(
 function getContextUnits(match: LinkedMatch, dish: LinkedMatch, isFirstFood: boolean): string[] {
   if (isFirstFood) return [];
   if (match.link === 'on') return ['sandwich', 'side'];
-  return TAKES_SPLASH_PATTERN.test(dish.food.name) ? ['splash', 'side'] : ['side'];
+  const { name } = dish.food;
+  const isMixedIn =
+    HOT_DRINK_PATTERN.test(name) || (match.link === 'with' && DISHES_MADE_WITH_MILK.includes(name));
+  return isMixedIn ? ['splash', 'side'] : ['side'];
 }
 
 /** Applies each mention's relation to its neighbors, and weighs the resulting foods. */

@@ -143,6 +143,8 @@ test.each([
 
 test.each([
   ['tea with milk', 30],
+  ['scrambled eggs with milk', 30],
+  ['omelet with toast and milk', 244],
   ['tea with sugar and cereal with milk', 244],
 ])('the milk in "%s" weighs %d g', async (text, expectedGrams) => {
   expect((await estimateGrams(text))['Milk (2%)']).toBe(expectedGrams);

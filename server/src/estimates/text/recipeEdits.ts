@@ -5,6 +5,7 @@ import {
   type Ingredient,
 } from '../../foods/bundled/recipe';
 import type { FoodEntry } from '../../foods/foodEntry';
+import { getUsualPortion } from './unitWeights';
 
 /** Within one of these categories, any food stands for the one in a recipe. */
 const CATEGORY_NOUNS = [
@@ -17,6 +18,8 @@ const CATEGORY_NOUNS = [
   'rice',
   'tortilla',
 ];
+/** Less is a trace, which nobody names: "meatloaf with milk" comes with a glass of it. */
+const MIN_PORTION_FRACTION = 0.25;
 
 export function isEverydayFood(food: FoodEntry): food is EverydayFood {
   return 'ingredients' in food;
@@ -63,7 +66,8 @@ export function substituteIngredient(
   substitute: EverydayFood,
 ): EverydayFood | undefined {
   const replaced = dish.ingredients.find(({ food }) => areInterchangeable(food, substitute));
-  if (!replaced) return undefined;
+  const minGrams = getUsualPortion(substitute).grams * MIN_PORTION_FRACTION;
+  if (!replaced || replaced.grams < minGrams) return undefined;
   if (replaced.food.id === substitute.id) return dish;
   const ingredients = dish.ingredients.map((ingredient) =>
     ingredient === replaced ? { ...replaced, food: substitute } : ingredient,
