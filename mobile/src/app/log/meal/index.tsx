@@ -1,0 +1,1 @@
+export { AddMealScreen as default } from '@/features/meals/add/AddMealScreen';

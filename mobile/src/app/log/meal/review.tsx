@@ -1,0 +1,1 @@
+export { ReviewMealScreen as default } from '@/features/meals/review/ReviewMealScreen';
