@@ -7,10 +7,11 @@ const EXPIRED_ACCOUNT = { ...ACTIVE_ACCOUNT, entitlement: 'expired' };
 
 let storeClient;
 let submitPurchase;
+let reportError;
 let billing;
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
+  reportError = jest.fn();
   let account = EXPIRED_ACCOUNT;
   submitPurchase = jest.fn(async () => {
     account = ACTIVE_ACCOUNT;
@@ -29,9 +30,10 @@ beforeEach(() => {
     userId: USER_ID,
     submitPurchase,
     getAccount: async () => account,
+    reportError,
   });
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.useRealTimers());
 
 const buildApiError = (code) => Object.assign(new Error('The request failed'), { code });
 
@@ -171,4 +173,28 @@ describe('getEntitlement', () => {
 
     expect(await billing.getEntitlement()).toEqual(EXPIRED_ACCOUNT);
   });
+
+  test('returns the account if the store has not responded in 10 seconds', async () => {
+    jest.useFakeTimers();
+    storeClient.getUnfinishedPurchases.mockReturnValue(new Promise(() => {}));
+
+    const accountPromise = billing.getEntitlement();
+    jest.advanceTimersByTime(10_000);
+
+    expect(await accountPromise).toEqual(EXPIRED_ACCOUNT);
+  });
+});
+
+test.each([
+  ['purchaseProduct', () => billing.purchase('weekly')],
+  ['finishPurchase', () => billing.purchase('weekly')],
+  ['restorePurchases', () => billing.restore()],
+  ['getUnfinishedPurchases', () => billing.getEntitlement()],
+])('a rejection of %s goes to reportError', async (methodName, callBilling) => {
+  const error = new Error('Store error');
+  storeClient[methodName].mockRejectedValue(error);
+
+  await callBilling();
+
+  expect(reportError).toHaveBeenCalledWith(error);
 });

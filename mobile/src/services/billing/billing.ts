@@ -50,7 +50,11 @@ interface BillingDependencies {
   submitPurchase: (request: PurchaseRequest) => Promise<Account>;
   /** `GET /account`. */
   getAccount: () => Promise<Account>;
+  reportError: (error: unknown) => void;
 }
+
+/** How long `getEntitlement` waits for unfinished purchases. Their submission goes on afterwards. */
+const SUBMISSION_TIMEOUT_MS = 10_000;
 
 const FAILURES_BY_ERROR_CODE: Partial<Record<string, BillingFailure>> = {
   purchase_invalid: 'refused',
@@ -58,22 +62,26 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<string, BillingFailure>> = {
   purchase_other_account: 'otherAccount',
 };
 
-function handleStoreError(error: unknown): { status: 'storeUnreachable' } {
-  console.warn('The store request failed', error);
+function handleStoreError(
+  { reportError }: BillingDependencies,
+  error: unknown,
+): { status: 'storeUnreachable' } {
+  reportError(error);
   return { status: 'storeUnreachable' };
 }
 
 /** Finishes `purchase` only after the server has stored it, so the store redelivers it until then. */
 async function confirmPurchase(
-  { storeClient, submitPurchase }: BillingDependencies,
+  { storeClient, submitPurchase, reportError }: BillingDependencies,
   purchase: StorePurchase,
 ): Promise<BillingOutcome> {
   try {
     const account = await submitPurchase({ store: storeClient.store, receipt: purchase.receipt });
-    await storeClient.finishPurchase(purchase.id).catch(handleStoreError);
+    await storeClient.finishPurchase(purchase.id).catch(reportError);
     if (account.entitlement !== 'active') return { status: 'nothingToRestore' };
     return { status: 'purchased', account };
   } catch (error) {
+    reportError(error);
     const code = errorResponseSchema.safeParse(error).data?.code ?? '';
     return { status: FAILURES_BY_ERROR_CODE[code] ?? 'unconfirmed' };
   }
@@ -88,7 +96,9 @@ async function getOffers({ storeClient }: BillingDependencies): Promise<Offer[]>
 }
 
 async function restorePurchases(dependencies: BillingDependencies): Promise<BillingOutcome> {
-  const result = await dependencies.storeClient.restorePurchases().catch(handleStoreError);
+  const result = await dependencies.storeClient
+    .restorePurchases()
+    .catch((error: unknown) => handleStoreError(dependencies, error));
   if (result.status !== 'restored') return result;
 
   const outcomes = await Promise.all(
@@ -104,7 +114,7 @@ async function purchasePlan(
 ): Promise<BillingOutcome> {
   const result = await dependencies.storeClient
     .purchaseProduct(PRODUCT_IDS[planId], dependencies.userId)
-    .catch(handleStoreError);
+    .catch((error: unknown) => handleStoreError(dependencies, error));
   if (result.status === 'alreadyOwned') return restorePurchases(dependencies);
   if (result.status !== 'purchased') return { status: result.status };
 
@@ -112,13 +122,20 @@ async function purchasePlan(
   return outcome.status === 'nothingToRestore' ? { status: 'refused' } : outcome;
 }
 
+async function submitUnfinishedPurchases(dependencies: BillingDependencies): Promise<void> {
+  const purchases = await dependencies.storeClient.getUnfinishedPurchases();
+  await Promise.all(purchases.map((purchase) => confirmPurchase(dependencies, purchase)));
+}
+
 async function getEntitlement(dependencies: BillingDependencies): Promise<Account> {
-  try {
-    const purchases = await dependencies.storeClient.getUnfinishedPurchases();
-    await Promise.all(purchases.map((purchase) => confirmPurchase(dependencies, purchase)));
-  } catch (error) {
-    handleStoreError(error);
-  }
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  await Promise.race([
+    submitUnfinishedPurchases(dependencies).catch(dependencies.reportError),
+    new Promise((resolve) => {
+      timer = setTimeout(resolve, SUBMISSION_TIMEOUT_MS);
+    }),
+  ]);
+  clearTimeout(timer);
   return dependencies.getAccount();
 }
 
