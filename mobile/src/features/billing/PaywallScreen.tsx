@@ -1,41 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
-import { TRIAL_DAYS } from '@weektide/core/account/entitlement';
 import type { ReactElement } from 'react';
-import { Banner } from '@/design/components/Banner';
-import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
-import { CardHeader } from '@/design/components/CardHeader';
-import { Screen } from '@/design/components/Screen';
-import { useCloseScreen } from '@/design/useCloseScreen';
-import { useStoreAccount } from '@/services/account/useAccount';
-import { startTrial } from '@/services/api/accountApi';
-import { getRequestErrorMessage } from '@/services/api/errorMessage';
-import { useSession } from '@/services/session/sessionContext';
+import { HeroScreen } from '@/design/components/HeroScreen';
+import { useEntitlement } from '@/services/account/useAccount';
+import { LegalLinks } from '../shared/LegalLinks';
+import { CheckoutScreen } from './CheckoutScreen';
+import { ManageSubscriptionRow } from './ManageSubscriptionRow';
+import { PaywallHero } from './PaywallHero';
 
+/** A subscriber gets here by a link, or when a delayed payment completes while it is open. */
 export function PaywallScreen(): ReactElement {
-  const { http } = useSession();
-  const storeAccount = useStoreAccount();
-  const closeScreen = useCloseScreen();
-  const trial = useMutation({
-    mutationFn: () => startTrial(http),
-    onSuccess: (account) => {
-      storeAccount(account);
-      closeScreen();
-    },
-  });
-
+  if (useEntitlement() !== 'active') return <CheckoutScreen />;
   return (
-    <Screen
-      title="Full access"
-      exit="close"
-      footer={
-        <Button label="Start free trial" isLoading={trial.isPending} onPress={trial.mutate} />
-      }
-    >
+    <HeroScreen hero={<PaywallHero />}>
       <Card>
-        <CardHeader title={`${TRIAL_DAYS} days free`} subtitle="No payment details needed." />
+        <ManageSubscriptionRow />
+        <LegalLinks />
       </Card>
-      {trial.error && <Banner tone="error" message={getRequestErrorMessage(trial.error)} />}
-    </Screen>
+    </HeroScreen>
   );
 }
