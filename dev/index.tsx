@@ -7,6 +7,9 @@ import { routes } from '@/routes';
 import type { Services } from '@/services/services';
 import { createDevStoreClient } from './billing/devStoreClient';
 import { DevPanel } from './panel/DevPanel';
+import { addSimulatedForeground } from './panel/simulatedForeground';
+
+const storeClient = createDevStoreClient();
 
 function getServerUrl(): string {
   const port = process.env.EXPO_PUBLIC_SERVER_PORT;
@@ -19,7 +22,6 @@ function getServerUrl(): string {
 /** A phone gets the real adapters except the store. A browser gets stand-ins for what it lacks. */
 async function createServices(): Promise<Services> {
   const serverUrl = getServerUrl();
-  const storeClient = createDevStoreClient(serverUrl);
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('./browser/browserServices');
     return createBrowserServices(serverUrl, storeClient);
@@ -28,14 +30,14 @@ async function createServices(): Promise<Services> {
   return createDeviceServices(serverUrl, storeClient);
 }
 
-const servicesPromise = createServices();
+const servicesPromise = createServices().then(addSimulatedForeground);
 
 function DevApp(): ReactElement {
   const services = use(servicesPromise);
   return (
     <>
       <App services={services} routes={routes} />
-      <DevPanel services={services} />
+      {__DEV__ && <DevPanel services={services} storeClient={storeClient} />}
     </>
   );
 }
