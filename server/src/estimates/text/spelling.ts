@@ -18,6 +18,15 @@ export function isCommonWord(word: string): boolean {
   return COMMON_WORDS.has(word);
 }
 
+/** Cheap checks that spare most candidates the edit distance. The first letter is trusted. */
+function isPlausible(word: string, candidate: string, maxEditCount: number): boolean {
+  return (
+    candidate[0] === word[0] &&
+    Math.abs(candidate.length - word.length) <= maxEditCount &&
+    [...word].filter((letter) => !candidate.includes(letter)).length <= maxEditCount
+  );
+}
+
 /**
  * Returns the word of `vocabulary` that `word` misspells, if any. An English word is never a
  * misspelling, so "friend" does not become "fried".
@@ -27,10 +36,7 @@ export function findCorrection(word: string, vocabulary: string[]): string | und
     return undefined;
   const maxEditCount = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
   return vocabulary
-    .filter(
-      (candidate) =>
-        Math.abs(candidate.length - word.length) <= maxEditCount && candidate[0] === word[0],
-    )
+    .filter((candidate) => isPlausible(word, candidate, maxEditCount))
     .map((candidate) => ({ candidate, ...getEditDistance(word, candidate) }))
     .filter(({ steps }) => steps <= maxEditCount)
     .toSorted((first, second) => first.relative - second.relative)[0]?.candidate;

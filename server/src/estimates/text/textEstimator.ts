@@ -19,7 +19,7 @@ type ImportedFoodSearch = (query: string) => Promise<FoodEntry[]>;
 
 const MAX_TYPED_NAME_LENGTH = 60;
 /** Per description. Further unknown foods are reported as unmatched. */
-const MAX_IMPORTED_SEARCH_COUNT = 8;
+const MAX_CATALOG_SEARCH_COUNT = 8;
 
 function createFoodSources(
   bundledFoods: BundledFoods,
@@ -29,10 +29,12 @@ function createFoodSources(
   return {
     everydayNames: bundledFoods.everydayNames,
     async findCatalogFood(name) {
-      const bundledFood = bundledFoods.findConfidentMatch(name);
-      if (bundledFood || searchCount === MAX_IMPORTED_SEARCH_COUNT) return bundledFood;
+      if (searchCount === MAX_CATALOG_SEARCH_COUNT) return undefined;
       searchCount++;
-      return findClosestName(name, await searchImportedFoods(buildNameQuery(name)));
+      return (
+        bundledFoods.findConfidentMatch(name) ??
+        findClosestName(name, await searchImportedFoods(buildNameQuery(name)))
+      );
     },
   };
 }

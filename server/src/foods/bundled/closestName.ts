@@ -9,6 +9,7 @@ const CATEGORIES = splitPhrases(`
   alcoholic beverage, beans, beverages, bread, candies, cheese, cookies, crustaceans, fast foods, fish,
   game meat, melons, mollusks, mushrooms, nuts, sauce, seaweed, seeds, snacks, spices, squash`);
 const MIN_NAME_COVERAGE = 1 / 3;
+const MAX_CANDIDATE_COUNT = 30;
 
 function selectNouns(words: string[]): string[] {
   return [...new Set(words)].filter((word) => !DESCRIPTORS.has(word) && !STOP_WORDS.has(word));
@@ -50,6 +51,7 @@ export function findClosestName(typedName: string, candidates: FoodEntry[]): Foo
     return words.filter((word) => nameWords.includes(word)).length;
   };
   return candidates
+    .slice(0, MAX_CANDIDATE_COUNT)
     .filter((candidate) => isNameOf(nouns, candidate))
     .map((food) => ({ food, sharedCount: countSharedWords(food) }))
     .sort(
