@@ -68,6 +68,18 @@ for (const [name, account] of Object.entries(ACCOUNTS)) {
   });
 }
 
+test("the PDF's summary fits its first page when it also names a filter", async ({ page, openAccount }) => {
+  await openAccount(ACCOUNTS.crowded);
+  await openReport(page);
+  await chooseOption(page, '3 mg');
+
+  const preview = await openPrintPreview(page);
+
+  const { height } = await preview.getByRole('main').boundingBox();
+  console.log(height);
+  expect(height).toBeLessThanOrEqual(SMALLEST_PAGE.height);
+});
+
 test('the PDF shows a note as it was typed', async ({ page, openAccount }) => {
   await openAccount(ACCOUNTS.crowded);
   await openReport(page);

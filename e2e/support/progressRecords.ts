@@ -52,7 +52,7 @@ function buildSideEffectRecord(fields) {
 export function buildCrowdedAccount() {
   const symptoms = [
     ...COMMON_SYMPTOMS,
-    'Tingling in both hands when I wake up',
+    'Tingling hands',
     'כאב גב',
     'Hiccups',
   ];

@@ -48,7 +48,8 @@ function listWeightFacts(report: Report, unit: WeightUnit, formatter: Formatter)
       detail: `BMI ${bmi} on ${formatDate(last.date, 'shortWithYear')}`,
     },
   ];
-  if (first !== last) {
+  // A period that begins at the start would repeat the next fact.
+  if (first !== last && first.date !== profile.startDate) {
     facts.push({
       label: 'Change in this period',
       value: formatWeightChange(calculateChangeKg(first.kg, last.kg), unit, formatter),

@@ -12,12 +12,11 @@ import {
 } from './symptomGrid';
 
 export const REPORT_TITLE = 'Side-effect report';
-export const GRID_CAPTION = 'Strongest rating, and how many times logged';
 export const BEFORE_FIRST_DOSE_TITLE = 'Before the first logged dose';
 
 export const GRID_TITLES: Record<GridAxis, string> = {
   daysAfterDose: 'Days after a dose',
-  weeksAfterChange: 'Weeks since the dose changed',
+  weeksAfterChange: 'Weeks after a dose change',
 };
 
 const COLUMN_UNITS: Record<GridAxis, string> = {
@@ -36,10 +35,10 @@ export function getColumnName(axis: GridAxis, columnIndex: number): string {
   return `${COLUMN_UNITS[axis]} ${getColumnLabel(axis, columnIndex)}`;
 }
 
-/** Returns "mild, 1 time", or "up to strong, 3 times" where some ratings may be lower. */
-export function formatRatings({ severity, count }: RatingSummary): string {
-  const prefix = count > 1 && severity > 1 ? 'up to ' : '';
-  return `${prefix}${SEVERITY_NAMES[severity].toLowerCase()}, ${formatCount(count, 'time')}`;
+/** Returns "mild, 2 times", or "strong, 1 of 3 times" if the other ratings were lower. */
+export function formatRatings({ severity, count, strongestCount }: RatingSummary): string {
+  const share = strongestCount < count ? `${strongestCount} of ` : '';
+  return `${SEVERITY_NAMES[severity].toLowerCase()}, ${share}${formatCount(count, 'time')}`;
 }
 
 /** Returns, for example, "Day 2: mild, 1 time". */

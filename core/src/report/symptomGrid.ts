@@ -1,4 +1,4 @@
-import { greatest, groups } from 'd3-array';
+import { groups, max } from 'd3-array';
 import type { Severity, SideEffect } from '../records/dailyLogs';
 import { getSymptomKey, getSymptomName } from '../symptoms/symptoms';
 import type { ReportEntry } from './reportEntries';
@@ -15,6 +15,8 @@ export interface RatingSummary {
   /** The strongest rating. */
   severity: Severity;
   count: number;
+  /** How many of the `count` entries have the strongest rating. */
+  strongestCount: number;
 }
 
 interface SymptomGroup extends RatingSummary {
@@ -41,8 +43,10 @@ export function getColumnIndex({ timing }: ReportEntry, axis: GridAxis): number 
 
 /** Returns null if `entries` is empty. */
 export function summarizeRatings(entries: SideEffect[]): RatingSummary | null {
-  const strongest = greatest(entries, ({ severity }) => severity);
-  return strongest ? { severity: strongest.severity, count: entries.length } : null;
+  const severity = max(entries, (entry) => entry.severity);
+  if (!severity) return null;
+  const strongestCount = entries.filter((entry) => entry.severity === severity).length;
+  return { severity, count: entries.length, strongestCount };
 }
 
 /** Strongest first, then most frequent. `entries` is oldest first, and the latest spelling is used. */

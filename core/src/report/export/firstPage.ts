@@ -5,8 +5,8 @@ import type { ReportDocument } from './reportDocument';
  * The table lines that fit beside the first page's fixed parts. The shortest page is US Letter on
  * iOS, where WebKit prints 1.25 CSS pixels to the point: 900 pixels between the margins.
  */
-const PAGE_LINE_COUNT = 16;
-const MIN_PERIOD_ROW_COUNT = 4;
+const PAGE_LINE_COUNT = 15;
+const MIN_PERIOD_ROW_COUNT = 3;
 /** The height of a table's title and header row, in lines. */
 const TABLE_HEAD_LINE_COUNT = 3;
 /** The characters that fit on one line of the symptom column, and of each column of the notes. */

@@ -1,9 +1,11 @@
 import escapeHtml from 'escape-html';
 import { SEVERITY_NAMES } from '../../symptoms/symptoms';
 import type { Fact } from '../reportFacts';
-import { getColumnName, GRID_CAPTION, GRID_TITLES } from '../reportLabels';
+import { getColumnName, GRID_TITLES } from '../reportLabels';
 import { COLUMN_INDEXES, type RatingSummary, type SymptomGrid } from '../symptomGrid';
 import type { Table } from './reportTables';
+
+const GRID_CAPTION = 'Strongest rating, and how many of the entries had it';
 
 /** Escapes `text`, and lets it choose its own direction without reordering its neighbors. */
 export function renderElement(tagName: string, text: string): string {
@@ -46,7 +48,8 @@ export function renderChart(title: string, svg: string): string {
 
 function renderGridCell(cell: RatingSummary | null): string {
   if (!cell) return '<td></td>';
-  return `<td class="severity-${cell.severity}"><b>${SEVERITY_NAMES[cell.severity]}</b> ${cell.count}×</td>`;
+  const { severity, count, strongestCount } = cell;
+  return `<td class="severity-${severity}"><b>${SEVERITY_NAMES[severity]}</b> ${strongestCount} of ${count}</td>`;
 }
 
 export function renderGrid({ axis, rows }: SymptomGrid, rowCount = rows.length): string {

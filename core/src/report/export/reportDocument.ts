@@ -14,7 +14,7 @@ import {
   type Table,
 } from './reportTables';
 
-export const SOURCE_NOTE = 'Logged by the patient in Weektide';
+export const SOURCE_NOTE = 'All entries were logged by the patient';
 
 /** A report in the user's locale and units, from which both the PDF and the text are laid out. */
 export interface ReportDocument {

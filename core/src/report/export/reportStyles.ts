@@ -20,12 +20,14 @@ export const REPORT_STYLES = /* CSS */ `
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr { break-inside: avoid; }
   th { font-size: 10px; font-weight: 600; text-align: left; border-bottom: 1px solid #64748b; }
-  td { border-bottom: 1px solid #cbd5e1; vertical-align: top; white-space: pre-wrap; overflow-wrap: anywhere; }
+  td { border-bottom: 1px solid #cbd5e1; vertical-align: top; white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; }
   th, td { padding: 2px 8px 2px 0; }
   footer { margin-top: 12px; font-size: 10px; break-inside: avoid; }
-  .grid th:first-child { width: 130px; }
+  .grid th:first-child { width: 140px; }
   .grid th + th, .grid td + td { padding: 2px 0; font-size: 10px; text-align: center; white-space: nowrap; }
-  .grid td + td { border: 1px solid #cbd5e1; vertical-align: middle; }
+  .grid td { vertical-align: middle; }
+  .grid td + td { padding: 1px 0; border: 1px solid #cbd5e1; line-height: 11px; }
+  .grid b { display: block; }
   .grid table { width: calc(100% - 1px); }
   .severity-1 { background: #fef3c7; }
   .severity-2 { background: #fdb874; }
@@ -38,7 +40,7 @@ export const REPORT_STYLES = /* CSS */ `
   .notes th:last-child { width: 40%; }
   .columns { display: flex; justify-content: space-between; }
   .weight { flex: 1; }
-  .weight svg { display: block; width: 100%; height: 160px; }
+  .weight svg { display: block; width: 100%; height: 150px; }
   .intake { width: 33%; }
   .intake th + th, .intake td + td { padding-right: 0; text-align: right; }
   .details { break-before: page; }

@@ -3,9 +3,9 @@ import { Line } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { ChartLabel } from './ChartLabel';
 import type { AxisTick, Plot } from './chartTypes';
-import { layOutMarkerLabels } from './labelLayout';
+import { layOutAxisLabels } from './labelLayout';
 
-/** A vertical line at each of `markers`, labelled above the plot where there is room. */
+/** A vertical line at each of `markers`, labelled above the plot. Earlier labels have priority. */
 export function ChartMarkers({ plot, markers }: { plot: Plot; markers: AxisTick[] }): ReactElement {
   const { colors } = useTheme();
   return (
@@ -15,13 +15,13 @@ export function ChartMarkers({ plot, markers }: { plot: Plot; markers: AxisTick[
           key={index}
           x1={plot.scaleX(value)}
           x2={plot.scaleX(value)}
-          y1={plot.top - 22}
+          y1={plot.top - 6}
           y2={plot.bottom}
           stroke={colors.inputBorder}
           opacity={0.45}
         />
       ))}
-      {layOutMarkerLabels(plot, markers).map(({ text, ...labelProps }) => (
+      {layOutAxisLabels(plot, markers).map(({ text, ...labelProps }) => (
         <ChartLabel key={labelProps.x} y={plot.top - 11} {...labelProps}>
           {text}
         </ChartLabel>

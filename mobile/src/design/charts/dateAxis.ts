@@ -12,27 +12,32 @@ import type { Axis, AxisTick } from './chartTypes';
 
 const TICK_COUNT = 4;
 
-function getDateStyle(tickDates: Date[], { from, to }: DateRange): DateStyle {
-  const areMonthStarts = tickDates.length > 1 && tickDates.every((date) => date.getUTCDate() === 1);
+function listRoundDates({ from, to }: DateRange): CalendarDate[] {
+  return scaleUtc([new Date(from), new Date(to)], [0, 1])
+    .ticks(TICK_COUNT)
+    .map((instant) => instant.getTime() / millisecondsInDay)
+    .filter(Number.isInteger)
+    .map(fromEpochDay);
+}
+
+function getDateStyle(roundDates: CalendarDate[], { from, to }: DateRange): DateStyle {
+  const areMonthStarts = roundDates.length > 1 && roundDates.every((date) => date.endsWith('-01'));
   if (!areMonthStarts) return 'short';
   return countDaysBetween(from, to) > 365 ? 'monthWithYear' : 'month';
 }
 
-/** Returns an axis in epoch days, with ticks at round dates and at `today` if it is in `range`. */
+/** Returns an axis in epoch days. It labels `today`, round dates and, where they fit, its ends. */
 export function buildDateAxis(
   range: DateRange,
   { formatDate }: DateFormatter,
   today?: CalendarDate,
 ): Axis {
   const { from, to } = range;
-  const tickDates = scaleUtc([new Date(from), new Date(to)], [0, 1])
-    .ticks(TICK_COUNT)
-    .filter((date) => date.getTime() % millisecondsInDay === 0);
-  const style = getDateStyle(tickDates, range);
-  const ticks = tickDates.map((date): AxisTick => {
-    const value = date.getTime() / millisecondsInDay;
-    return { value, label: formatDate(fromEpochDay(value), style) };
-  });
+  const roundDates = listRoundDates(range);
+  const style = getDateStyle(roundDates, range);
+  const ticks = [...roundDates, from, to]
+    .map((date): AxisTick => ({ value: toEpochDay(date), label: formatDate(date, style) }))
+    .filter((tick, _index, allTicks) => tick === allTicks.find(({ label }) => label === tick.label));
   if (today && from <= today && today <= to)
     ticks.push({ value: toEpochDay(today), label: 'Today', isEmphasized: true });
   return { domain: [toEpochDay(from), toEpochDay(to)], ticks };

@@ -1,8 +1,7 @@
 import type { AxisTick, Plot } from './chartTypes';
 
 const CHARACTER_WIDTH = 6.5;
-const MIN_AXIS_LABEL_GAP = 6;
-const MARKER_LABEL_OFFSET = 3;
+const MIN_LABEL_GAP = 6;
 /** The share of a label's width that lies to the left of its `x`. */
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
@@ -25,14 +24,14 @@ function getBounds({ text, x, textAnchor }: PositionedLabel): { left: number; ri
   return { left, right: left + width };
 }
 
-/** Of two labels that are less than `minGap` apart, keeps the one that is earlier in `labels`. */
-function omitOverlappingLabels(labels: PositionedLabel[], minGap: number): PositionedLabel[] {
+/** Of two labels that are less than `MIN_LABEL_GAP` apart, keeps the one that is earlier in `labels`. */
+function omitOverlappingLabels(labels: PositionedLabel[]): PositionedLabel[] {
   const keptLabels: PositionedLabel[] = [];
   for (const label of labels) {
     const { left, right } = getBounds(label);
     const isClear = keptLabels
       .map(getBounds)
-      .every((other) => left >= other.right + minGap || right <= other.left - minGap);
+      .every((other) => left >= other.right + MIN_LABEL_GAP || right <= other.left - MIN_LABEL_GAP);
     if (isClear) keptLabels.push(label);
   }
   return keptLabels;
@@ -47,16 +46,5 @@ export function layOutAxisLabels(plot: Plot, ticks: AxisTick[]): PositionedLabel
     return right > plot.right ? ({ ...label, textAnchor: 'end' } as const) : label;
   });
   labels.sort((first, second) => Number(second.isEmphasized) - Number(first.isEmphasized));
-  return omitOverlappingLabels(labels, MIN_AXIS_LABEL_GAP);
-}
-
-/** Puts each label after its marker's line, or before it at the edge. Later ones have priority. */
-export function layOutMarkerLabels(plot: Plot, markers: AxisTick[]): PositionedLabel[] {
-  const labels = markers.map(({ value, label: text = '' }): PositionedLabel => {
-    const x = plot.scaleX(value);
-    return x + estimateTextWidth(text) > plot.right
-      ? { text, x: x - MARKER_LABEL_OFFSET, textAnchor: 'end' }
-      : { text, x: x + MARKER_LABEL_OFFSET, textAnchor: 'start' };
-  });
-  return omitOverlappingLabels(labels.reverse(), MARKER_LABEL_OFFSET);
+  return omitOverlappingLabels(labels);
 }

@@ -3,26 +3,25 @@ import type { WeightUnit } from '@weektide/core/records/profile';
 import {
   convertFromKg,
   convertToKg,
-  POUNDS_PER_STONE,
   splitIntoStoneAndPounds,
 } from '@weektide/core/units/weight';
 import { scaleLinear } from 'd3-scale';
 import type { Axis } from '@/design/charts/chartTypes';
 
-const TICK_COUNT = 3;
-const PADDING_KG = 0.5;
+const TICK_COUNT = 4;
+/** Keeps a few hundred grams of fluctuation from filling the chart. */
+const MIN_PADDING_KG = 1;
+const PADDING_FRACTION = 0.05;
 /** Tick spacings that divide a stone evenly, or are whole stones. */
-const STONE_STEPS_POUNDS = [1, 2, 7, 14, 28, 70];
+const STONE_STEPS_POUNDS = [2, 7, 14, 28, 70, 140];
 
-/** Returns round values in `unit` that enclose `min` and `max`. For stone, all values are in pounds. */
+/** Returns round values in `unit` from `min` to `max`. For stone, all values are in pounds. */
 function listTickValues(min: number, max: number, unit: WeightUnit): number[] {
-  if (unit !== 'st') return scaleLinear([min, max], [0, 1]).nice(TICK_COUNT).ticks(TICK_COUNT);
-  const step =
-    STONE_STEPS_POUNDS.find((pounds) => (max - min) / pounds <= TICK_COUNT + 1) ??
-    10 * POUNDS_PER_STONE;
-  const firstIndex = Math.floor(min / step);
+  if (unit !== 'st') return scaleLinear([min, max], [0, 1]).ticks(TICK_COUNT);
+  const step = STONE_STEPS_POUNDS.findLast((pounds) => 2 * pounds <= max - min) ?? 1;
+  const firstIndex = Math.ceil(min / step);
   return Array.from(
-    { length: Math.ceil(max / step) - firstIndex + 1 },
+    { length: Math.floor(max / step) - firstIndex + 1 },
     (_, index) => (firstIndex + index) * step,
   );
 }
@@ -34,14 +33,17 @@ export function buildWeightAxis(
   { formatNumber }: Formatter,
 ): Axis {
   const tickUnit = unit === 'st' ? 'lb' : unit;
-  const min = convertFromKg(Math.min(...weightsKg) - PADDING_KG, tickUnit);
-  const max = convertFromKg(Math.max(...weightsKg) + PADDING_KG, tickUnit);
+  const minKg = Math.min(...weightsKg);
+  const maxKg = Math.max(...weightsKg);
+  const paddingKg = Math.max(MIN_PADDING_KG, (maxKg - minKg) * PADDING_FRACTION);
+  const domain: Axis['domain'] = [minKg - paddingKg, maxKg + paddingKg];
+  const min = convertFromKg(domain[0], tickUnit);
+  const max = convertFromKg(domain[1], tickUnit);
   const ticks = listTickValues(min, max, unit).map((value) => {
     const weightKg = convertToKg(value, tickUnit);
     const { stone, pounds } = splitIntoStoneAndPounds(weightKg);
     const stoneLabel = pounds === 0 ? `${stone} st` : `${stone} st ${pounds}`;
     return { value: weightKg, label: unit === 'st' ? stoneLabel : formatNumber(value, 1) };
   });
-  const tickValues = ticks.map(({ value }) => value);
-  return { domain: [Math.min(...tickValues), Math.max(...tickValues)], ticks };
+  return { domain, ticks };
 }

@@ -23,7 +23,7 @@ export function ByDoseCard({ history }: { history: TreatmentHistory }): ReactEle
 
   return (
     <Card>
-      <CardHeader title="By dose" subtitle="How your weight changed at each strength" />
+      <CardHeader title="By dose" subtitle="Weight change at each strength" />
       {summaries.map(({ medication, dayCount, weeklyChangeKg }, index) => (
         <Row key={index} accessible isSpaced isWrapping>
           <AppText>

@@ -25,7 +25,9 @@ export function GoalCard({ weightKg }: { weightKg: number }): ReactElement {
       ? part
       : { ...part, unit: `${part.unit} ${isGain ? 'gained' : 'lost'}` },
   );
-  const remainingText = `${formatWeight(remainingKg, weightUnit)} ${profile.isMaintaining ? 'from goal' : 'to go'}`;
+  // Three weights in stone and pounds do not fit on one line with their labels.
+  const separator = weightUnit === 'st' ? '\n' : ' ';
+  const remainingText = [formatWeight(remainingKg, weightUnit), profile.isMaintaining ? 'from goal' : 'to go'].join(separator);
 
   return (
     <Card>
@@ -43,11 +45,11 @@ export function GoalCard({ weightKg }: { weightKg: number }): ReactElement {
         color={remainingKg === 0 ? 'success' : 'primary'}
       />
       <Row isSpaced>
-        <Caption>Start {formatWeight(profile.startWeightKg, weightUnit)}</Caption>
+        <Caption>Start{separator}{formatWeight(profile.startWeightKg, weightUnit)}</Caption>
         <AppText variant="captionStrong" align="center">
           {remainingKg === 0 ? 'Goal reached' : remainingText}
         </AppText>
-        <Caption align="right">Goal {formatWeight(profile.goalWeightKg, weightUnit)}</Caption>
+        <Caption align="right">Goal{separator}{formatWeight(profile.goalWeightKg, weightUnit)}</Caption>
       </Row>
     </Card>
   );

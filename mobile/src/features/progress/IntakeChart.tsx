@@ -9,7 +9,7 @@ import type { Targets } from '@weektide/core/records/profile';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chart } from '@/design/charts/Chart';
-import { ChartBars } from '@/design/charts/ChartMarks';
+import { ChartBars, ChartLine } from '@/design/charts/ChartMarks';
 import { ValueRow } from '@/design/components/ValueRow';
 import type { ColorName } from '@/design/theme';
 import { spacing } from '@/design/tokens';
@@ -27,7 +27,7 @@ interface IntakeChartProps extends IntakeWeek {
   color: ColorName;
 }
 
-/** One bar a day, in front of a pale bar as tall as that day's target. */
+/** One bar a day, against the target that applied on that day. */
 export function IntakeChart({ days, intake, metric, color }: IntakeChartProps): ReactElement {
   const { waterUnit } = usePreferences();
   const formatter = useFormatter();
@@ -36,6 +36,7 @@ export function IntakeChart({ days, intake, metric, color }: IntakeChartProps): 
 
   const average = calculateAverageIntake(intake, metric);
   const targetBars = days.map(({ targets }, x) => ({ x, y: targets[metric] }));
+  const targetLine = targetBars.flatMap(({ x, y }) => [{ x: x - 0.5, y }, { x: x + 0.5, y }]);
   const bars = days.map(({ date, targets }, x) => {
     const amount = intake.find((day) => day.date === date)?.[metric] ?? null;
     const amountText =
@@ -73,6 +74,7 @@ export function IntakeChart({ days, intake, metric, color }: IntakeChartProps): 
           <>
             <ChartBars plot={plot} points={targetBars} color="border" />
             <ChartBars plot={plot} points={bars} color={color} />
+<ChartLine plot={plot} points={targetLine} color="inputBorder" isDotted />
           </>
         )}
       </Chart>

@@ -20,13 +20,9 @@ interface ProgressChartViewProps {
 }
 
 function listLegendItems(hasProjection: boolean, hasGoal: boolean): LegendItem[] {
-  const items: LegendItem[] = [
-    { label: 'Weigh-in', mark: 'dot', color: 'primary' },
-    { label: 'Trend', mark: 'line', color: 'primary' },
-  ];
-  if (hasProjection)
-    items.push({ label: 'Projection', mark: 'dottedLine', color: 'textSecondary' });
-  if (hasGoal) items.push({ label: 'Goal', mark: 'dottedLine', color: 'success' });
+  const items: LegendItem[] = [{ label: 'Trend', color: 'primary' }];
+  if (hasGoal) items.push({ label: 'Goal', color: 'success', isDotted: true });
+  if (hasProjection) items.push({ label: 'Projection (an estimate)', color: 'textSecondary', isDotted: true });
   return items;
 }
 

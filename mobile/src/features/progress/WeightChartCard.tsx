@@ -35,7 +35,6 @@ export function WeightChartCard({ history }: { history: TreatmentHistory }): Rea
       />
       {chart.points.length === 0 && <Caption>No weigh-ins in this period.</Caption>}
       <ProgressChartView chart={chart} latest={history.latest} isGoalRequired={span === 'all'} />
-      {hasProjection && <Caption>The projection is only an estimate.</Caption>}
     </Card>
   );
 }

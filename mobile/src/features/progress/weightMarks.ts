@@ -10,6 +10,7 @@ interface WeightMarks {
   trendLines: ChartPoint[][];
   /** Each joins the end of one trend line to the start of the next. */
   gapLines: ChartPoint[][];
+  /** Newest first. */
   doseMarkers: AxisTick[];
   /** Every value that the y axis must cover. */
   valuesKg: number[];
@@ -33,10 +34,10 @@ export function buildWeightMarks(
       const previousEnd = trendLines[index - 1]?.at(-1);
       return previousEnd && line[0] ? [[previousEnd, line[0]]] : [];
     }),
-    // Only the last label has its unit, so that more of them fit.
-    doseMarkers: doseChanges.map(({ date, doseMg }, index) => ({
+    // Only one label has its unit, so that more of them fit.
+    doseMarkers: [...doseChanges].reverse().map(({ date, doseMg }, index) => ({
       value: toEpochDay(date),
-      label: index === doseChanges.length - 1 ? formatDose(doseMg) : formatNumber(doseMg, 3),
+      label: index === 0 ? formatDose(doseMg) : formatNumber(doseMg, 3),
     })),
     valuesKg: points.flatMap(({ kg, trendKg }) => [kg, trendKg]),
   };

@@ -1,5 +1,5 @@
 import type { Report } from '@weektide/core/report/report';
-import { getColumnLabel, GRID_CAPTION, GRID_TITLES } from '@weektide/core/report/reportLabels';
+import { getColumnLabel, GRID_TITLES } from '@weektide/core/report/reportLabels';
 import { COLUMN_INDEXES, type SymptomGrid } from '@weektide/core/report/symptomGrid';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,7 +46,7 @@ export function SymptomGridCard({
 
   return (
     <Card>
-      <CardHeader title={GRID_TITLES[axis]} subtitle={GRID_CAPTION} />
+      <CardHeader title={GRID_TITLES[axis]} subtitle="Strongest rating, and how many times logged" />
       <View onLayout={onLayout} style={styles.rows}>
         {rows.map((row, index) => (
           <Fragment key={row.symptomKey}>

@@ -4,14 +4,13 @@ import type { WeightUnit } from '@weektide/core/records/profile';
 import { buildDateAxis } from '@/design/charts/dateAxis';
 import {
   layOutAxisLabels,
-  layOutMarkerLabels,
   type PositionedLabel,
 } from '@/design/charts/labelLayout';
 import { buildDotsPath, buildLinePath, createPlot } from '@/design/charts/plotGeometry';
 import { buildWeightAxis } from '../plan/weightAxis';
 import { buildWeightMarks } from '../progress/weightMarks';
 
-const SIZE = { width: 520, height: 190 };
+const SIZE = { width: 540, height: 180 };
 
 /** `text` is a formatted date or number, never the user's own text, so it needs no escaping. */
 function renderLabel({ text, x, textAnchor }: PositionedLabel, y: number): string {
@@ -42,9 +41,9 @@ export function renderWeightChartSvg(
     ]),
     ...layOutAxisLabels(plot, xAxis.ticks).map((label) => renderLabel(label, bottom + 20)),
     ...doseMarkers.map(({ value }) =>
-      renderLine(`M${scaleX(value)},${top - 22}V${bottom}`, '#94a3b8'),
+      renderLine(`M${scaleX(value)},${top - 6}V${bottom}`, '#94a3b8'),
     ),
-    ...layOutMarkerLabels(plot, doseMarkers).map((label) => renderLabel(label, top - 11)),
+    ...layOutAxisLabels(plot, doseMarkers).map((label) => renderLabel(label, top - 11)),
     ...gapLines.map((line) => renderLine(buildLinePath(plot, line), '#cbd5e1')),
     `<path d="${buildDotsPath(plot, dots, 2.25)}" fill="#94a3b8"/>`,
     ...trendLines.map((line) => renderLine(buildLinePath(plot, line, true), '#0f172a', 2)),
