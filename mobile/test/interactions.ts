@@ -26,8 +26,11 @@ export const typeText = (label, text) =>
 export const setSwitch = (name, value) =>
   runAndSettle(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
 
-export const openTab = (name) =>
-  runAndSettle(() => fireEvent.press(screen.getByLabelText(`${name} tab`)));
+export async function openTab(name) {
+  await runAndSettle(() => fireEvent.press(screen.getByLabelText(`${name} tab`)));
+  // The tab navigator updates its state 32 ms after a switch.
+  await runAndSettle(() => new Promise((resolve) => realSetTimeout(resolve, 50)));
+}
 
 export const openRoute = (href) => runAndSettle(() => router.navigate(href));
 

@@ -5,7 +5,9 @@ import { useNavigation, useNavigationContainerRef, useRoute } from 'expo-router'
  * already false at the second tap of a double tap, before React has rendered the first.
  */
 export function useCheckIsCurrentRoute(): () => boolean {
-  const container = useNavigationContainerRef();
+  // Without typed routes, the inferred type of the current route is `never`.
+  const container: { getCurrentRoute: () => { key: string } | undefined } =
+    useNavigationContainerRef();
   const { key } = useRoute();
   return () => container.getCurrentRoute()?.key === key;
 }
