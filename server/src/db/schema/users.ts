@@ -8,3 +8,8 @@ export const users = pgTable('users', {
   /** The highest `syncVersion` given to any of the user's records. */
   lastSyncVersion: bigint({ mode: 'number' }).notNull().default(0),
 });
+
+/** Lets a phone that signs in later tell a deleted account from one that a restore lost. */
+export const deletedUsers = pgTable('deleted_users', {
+  id: uuid().primaryKey(),
+});
