@@ -1,0 +1,3 @@
+CREATE TABLE "deleted_users" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
