@@ -16,6 +16,7 @@ export function buildTextBoxes(text: string) {
       width: boxText.length * CHARACTER_WIDTH_PX,
       height: BOX_HEIGHT_PX,
       angle: 0,
+      bend: 0,
     })),
   );
 }

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import type { Estimate } from '@weektide/core/api/food';
@@ -34,11 +33,8 @@ async function runScan(
   signal.throwIfAborted();
   // Piscina's own `signal` option terminates the worker, and starts no other for the queued tasks.
   const abortFlag = new Int8Array(new SharedArrayBuffer(1));
-  const abort = once(signal, 'abort').then(() => {
-    Atomics.store(abortFlag, 0, 1);
-    throw signal.reason;
-  });
-  return Promise.race([pool.run({ pixels, abortFlag }), abort]);
+  signal.addEventListener('abort', () => Atomics.store(abortFlag, 0, 1));
+  return pool.run({ pixels, abortFlag });
 }
 
 export function createLabelEstimator(): LabelEstimator & { close: () => Promise<void> } {

@@ -1,19 +1,23 @@
 import type { Estimate } from '@weektide/core/api/food';
+import { sumBy } from 'es-toolkit';
 import type { Image } from 'paddleocr';
 import type { OcrEngine } from './ocr/ocrEngine';
-import { cropImage } from './ocr/rectangle';
+import { cropImage, getAspectRatio } from './ocr/rectangle';
 import { straightenPage } from './ocr/straightenPage';
 import { recognizePage } from './recognizePage';
 import { locateTable } from './table/locateTable';
 import { parseLabel } from './table/parseLabel';
 
+/** Budgets in units of a line's aspect ratio; see `recognizePage`. */
+const FIRST_PASS_BUDGET = 330;
+const TOTAL_BUDGET = 510;
 /** Labels use condensed type, of which the recognizer drops characters. */
 const HORIZONTAL_STRETCH = 1.3;
 
 /** Reads the whole photo and, if that is not enough, a magnified crop of its table. */
 export async function scanLabel(engine: OcrEngine, photo: Image): Promise<Estimate | null> {
   const page = await straightenPage(engine, photo);
-  const boxes = await recognizePage(engine, page);
+  const boxes = await recognizePage(engine, page, FIRST_PASS_BUDGET);
   const reading = parseLabel(boxes);
   if (reading && !reading.isFallback) return reading.estimate;
 
@@ -24,6 +28,11 @@ export async function scanLabel(engine: OcrEngine, photo: Image): Promise<Estima
     width: Math.round(crop.width * HORIZONTAL_STRETCH),
     height: crop.height,
   });
-  const cropBoxes = await recognizePage(engine, { image, lines: await engine.detectLines(image) });
+  const cropPage = { image, lines: await engine.detectLines(image) };
+  const cropBoxes = await recognizePage(
+    engine,
+    cropPage,
+    TOTAL_BUDGET - sumBy(boxes, getAspectRatio),
+  );
   return (parseLabel(cropBoxes) ?? reading)?.estimate ?? null;
 }

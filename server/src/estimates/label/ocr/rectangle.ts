@@ -1,7 +1,9 @@
-import type { Box, Image } from 'paddleocr';
+import type { Image } from 'paddleocr';
 
-/** Clockwise from the top left. */
-type Corners = NonNullable<Box['points']>;
+export interface Point {
+  x: number;
+  y: number;
+}
 
 /** In pixels. `angle` is the clockwise rotation about the center, in radians. */
 export interface Rectangle {
@@ -12,22 +14,25 @@ export interface Rectangle {
   angle: number;
 }
 
-export function convertToRectangle(corners: Corners): Rectangle {
-  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+export function rotatePoint({ x, y }: Point, angle: number): Point {
   return {
-    centerX: (topLeft.x + bottomRight.x) / 2,
-    centerY: (topLeft.y + bottomRight.y) / 2,
-    width: Math.max(1, Math.hypot(topRight.x - topLeft.x, topRight.y - topLeft.y)),
-    height: Math.max(1, Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y)),
-    angle: Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x),
+    x: x * Math.cos(angle) - y * Math.sin(angle),
+    y: x * Math.sin(angle) + y * Math.cos(angle),
   };
 }
 
-export function getCorners({ centerX, centerY, width, height, angle }: Rectangle): Corners {
-  const getCorner = (offsetX: number, offsetY: number): Corners[number] => ({
-    x: centerX + offsetX * Math.cos(angle) - offsetY * Math.sin(angle),
-    y: centerY + offsetX * Math.sin(angle) + offsetY * Math.cos(angle),
-  });
+/** Clockwise from the top left. */
+function getCorners({
+  centerX,
+  centerY,
+  width,
+  height,
+  angle,
+}: Rectangle): [Point, Point, Point, Point] {
+  const getCorner = (x: number, y: number): Point => {
+    const offset = rotatePoint({ x, y }, angle);
+    return { x: centerX + offset.x, y: centerY + offset.y };
+  };
   return [
     getCorner(-width / 2, -height / 2),
     getCorner(width / 2, -height / 2),

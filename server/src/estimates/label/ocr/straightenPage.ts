@@ -1,12 +1,13 @@
+import { meanBy, sortBy } from 'es-toolkit';
 import type { Image } from 'paddleocr';
-import { getWeightedMedian, sumBy } from '../collections';
 import type { OcrEngine } from './ocrEngine';
-import { cropImage, getAspectRatio, type Rectangle } from './rectangle';
+import { cropImage, getAspectRatio } from './rectangle';
+import type { TextLine } from './textLine';
 
 /** An image and the text lines detected in it. */
 export interface Page {
   image: Image;
-  lines: Rectangle[];
+  lines: TextLine[];
 }
 
 /** About 5°. The table reader follows a smaller tilt without a second detection. */
@@ -16,7 +17,7 @@ const SAMPLE_ASPECT_RATIO = 5;
 const UPRIGHT_CONFIDENCE = 0.92;
 
 /** Returns the same area as `line`, with `width` along its longer side. */
-function orientLengthwise(line: Rectangle): Rectangle {
+function orientLengthwise(line: TextLine): TextLine {
   if (line.width >= line.height) return line;
   return { ...line, width: line.height, height: line.width, angle: line.angle + Math.PI / 2 };
 }
@@ -24,16 +25,17 @@ function orientLengthwise(line: Rectangle): Rectangle {
 async function measureConfidence(engine: OcrEngine, { image, lines }: Page): Promise<number> {
   const results = [];
   for (const line of lines) results.push(await engine.recognizeLine(image, line));
-  return sumBy(results, ({ confidence }) => confidence) / lines.length;
+  return meanBy(results, ({ confidence }) => confidence);
 }
 
 async function isUpsideDown(engine: OcrEngine, { image, lines }: Page): Promise<boolean> {
-  const getDistance = (line: Rectangle): number =>
-    Math.abs(getAspectRatio(line) - SAMPLE_ASPECT_RATIO);
-  const samples = lines
-    .toSorted((first, second) => getDistance(first) - getDistance(second))
+  const samples = sortBy(lines, [(line) => Math.abs(getAspectRatio(line) - SAMPLE_ASPECT_RATIO)])
     .slice(0, SAMPLE_LINE_COUNT)
-    .map((line) => ({ ...line, width: Math.min(line.width, line.height * SAMPLE_ASPECT_RATIO) }));
+    .map((line) => ({
+      ...line,
+      width: Math.min(line.width, line.height * SAMPLE_ASPECT_RATIO),
+      bend: 0,
+    }));
   const confidence = await measureConfidence(engine, { image, lines: samples });
   if (confidence >= UPRIGHT_CONFIDENCE) return false;
 
@@ -44,10 +46,10 @@ async function isUpsideDown(engine: OcrEngine, { image, lines }: Page): Promise<
 /** Returns the clockwise angle at which most of the text runs, in radians. */
 async function measureTextAngle(engine: OcrEngine, { image, lines }: Page): Promise<number> {
   const longLines = lines.map(orientLengthwise).filter((line) => getAspectRatio(line) > 2);
-  if (longLines.length === 0) return 0;
-  const angle = getWeightedMedian(
-    longLines.map((line) => ({ value: line.angle, weight: Math.min(getAspectRatio(line), 6) })),
-  );
+  // The middle line, since the mean of two perpendicular lines would be the angle of neither.
+  const medianLine = sortBy(longLines, ['angle'])[Math.floor(longLines.length / 2)];
+  if (!medianLine) return 0;
+  const { angle } = medianLine;
   const parallelLines = longLines.filter((line) => Math.abs(line.angle - angle) < Math.PI / 4);
   return (await isUpsideDown(engine, { image, lines: parallelLines })) ? angle + Math.PI : angle;
 }

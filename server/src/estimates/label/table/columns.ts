@@ -1,4 +1,4 @@
-import { findMinimum, sortBy, sumBy } from '../collections';
+import { meanBy, minBy, sortBy } from 'es-toolkit';
 import { getHorizontalGap, type Amount } from './tokens';
 
 /**
@@ -7,13 +7,13 @@ import { getHorizontalGap, type Amount } from './tokens';
  */
 export function groupIntoColumns(amounts: Amount[]): Amount[][] {
   const columns: { amounts: Amount[]; lowest: Amount }[] = [];
-  for (const amount of sortBy(amounts, ({ centerY }) => centerY)) {
+  for (const amount of sortBy(amounts, ['centerY'])) {
     const columnsAbove = columns.filter(
       ({ lowest }) =>
         getHorizontalGap(lowest, amount) < 0 &&
         amount.centerY - lowest.centerY > amount.box.height / 3,
     );
-    const column = findMinimum(columnsAbove, ({ lowest }) =>
+    const column = minBy(columnsAbove, ({ lowest }) =>
       Math.hypot(3 * (amount.centerX - lowest.centerX), amount.centerY - lowest.centerY),
     );
     if (column) {
@@ -25,6 +25,6 @@ export function groupIntoColumns(amounts: Amount[]): Amount[][] {
   }
   return sortBy(
     columns.map((column) => column.amounts),
-    (column) => sumBy(column, ({ centerX }) => centerX) / column.length,
+    [(column) => meanBy(column, ({ centerX }) => centerX)],
   );
 }

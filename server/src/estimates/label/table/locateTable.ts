@@ -1,11 +1,14 @@
-import { findMinimum, getWeightedMedian } from '../collections';
+import { maxBy, medianBy } from 'es-toolkit';
 import type { TextBox } from '../ocr/ocrEngine';
 import { getGap, type Rectangle } from '../ocr/rectangle';
 import { tokenizeBoxes } from './tokens';
+import { MACRONUTRIENTS } from './vocabulary';
 
 /** In line heights. */
 const MAX_CELL_GAP = 8;
 const MARGIN = 3;
+/** Fiber and polyols can follow the last macronutrient. */
+const ROW_COUNT_BELOW = 2;
 const MIN_TERM_COUNT = 2;
 
 export function hasNutritionText(box: TextBox): boolean {
@@ -27,22 +30,28 @@ function groupNearbyBoxes(boxes: TextBox[], maxGap: number): TextBox[][] {
   return groups;
 }
 
+/** Returns Infinity if a macronutrient is missing. Lower lines hold vitamins and footnotes. */
+function getLastMacronutrientY(boxes: TextBox[]): number {
+  const { terms } = tokenizeBoxes(boxes);
+  const topYs = MACRONUTRIENTS.map((kind) =>
+    Math.min(...terms.filter((term) => term.kind === kind).map(({ centerY }) => centerY)),
+  );
+  return Math.max(...topYs);
+}
+
 /** Returns the part of the image around the largest group of nutrition terms, or null if none. */
 export function locateTable(
   boxes: TextBox[],
   imageSize: { width: number; height: number },
 ): Rectangle | null {
   const nutritionBoxes = boxes.filter(hasNutritionText);
-  const lineHeight = getWeightedMedian(
-    nutritionBoxes.map(({ height }) => ({ value: height, weight: 1 })),
-  );
+  const lineHeight = medianBy(nutritionBoxes, ({ height }) => height);
   const countTerms = (group: TextBox[]): number => tokenizeBoxes(group).terms.length;
-  const table = findMinimum(
-    groupNearbyBoxes(nutritionBoxes, MAX_CELL_GAP * lineHeight),
-    (group) => -countTerms(group),
-  );
-  if (!table || countTerms(table) < MIN_TERM_COUNT) return null;
+  const group = maxBy(groupNearbyBoxes(nutritionBoxes, MAX_CELL_GAP * lineHeight), countTerms);
+  if (!group || countTerms(group) < MIN_TERM_COUNT) return null;
 
+  const lastRowY = getLastMacronutrientY(group) + ROW_COUNT_BELOW * lineHeight;
+  const table = group.filter(({ centerY }) => centerY <= lastRowY);
   const margin = MARGIN * lineHeight;
   const xs = table.flatMap(({ centerX, width }) => [centerX - width / 2, centerX + width / 2]);
   const ys = table.flatMap(({ centerY, height }) => [centerY - height / 2, centerY + height / 2]);

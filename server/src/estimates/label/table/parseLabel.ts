@@ -7,13 +7,14 @@ import {
   findHeaders,
   type ColumnsByBasis,
 } from './headers';
-import { readColumn, type ColumnValues, type EnergyUnit } from './readColumn';
+import { detectFormat, type LabelFormat } from './labelFormat';
+import { readColumn, type ColumnValues } from './readColumn';
 import { findRowNames } from './rowNames';
 import { assignRows, type Cell } from './rows';
 import { countDisproportionateValues, findServingG } from './serving';
 import { tokenizeBoxes } from './tokens';
-import { findInlineColumn, findTableColumns } from './valueColumns';
-import { normalizeText } from './vocabulary';
+import { findInlineColumn, findSplitColumn, findTableColumns } from './valueColumns';
+import { joinWrappedNames } from './wrappedNames';
 
 export interface LabelReading {
   estimate: Estimate;
@@ -45,10 +46,10 @@ function buildEstimate(
 function readColumns(
   columns: ColumnsByBasis,
   cells: Cell[],
-  energyUnit: EnergyUnit,
+  format: LabelFormat,
 ): LabelReading | null {
-  const serving = columns.serving ? readColumn(columns.serving, energyUnit) : null;
-  const per100g = columns.per100g ? readColumn(columns.per100g, energyUnit) : null;
+  const serving = columns.serving ? readColumn(columns.serving, format) : null;
+  const per100g = columns.per100g ? readColumn(columns.per100g, format) : null;
   const mismatchCount = serving && per100g ? countDisproportionateValues(serving, per100g) : 0;
   // One mismatch is a misreading in either column. Several mean another food, such as "with milk".
   if (mismatchCount === 1) return null;
@@ -64,19 +65,16 @@ function readColumns(
 
 /** Returns null unless `boxes` hold energy, protein, carbohydrate and fat that agree, and their basis. */
 export function parseLabel(boxes: TextBox[]): LabelReading | null {
-  const tokens = tokenizeBoxes(boxes);
+  const tokens = tokenizeBoxes(joinWrappedNames(boxes));
   const cellColumns = assignRows(groupIntoColumns(tokens.amounts), findRowNames(tokens), boxes);
   const cells = cellColumns.flat();
 
-  const pageText = normalizeText(boxes.map(({ text }) => text).join('\n'));
-  const headers = findHeaders(tokens.terms, cells, pageText);
-  const hasKcal = pageText.includes('kca') || cells.some(({ unit }) => unit === 'kcal');
-  const energyUnit =
-    pageText.includes('kj') && !hasKcal && !headers.isNutritionFacts ? 'kj' : 'kcal';
+  const format = detectFormat(boxes, cells);
+  const headers = findHeaders(tokens.terms, cells);
 
-  const inlineColumn = findInlineColumn(cells);
-  const columns = inlineColumn
-    ? classifySingleColumn(inlineColumn, headers)
-    : classifyTableColumns(findTableColumns(cellColumns), headers);
-  return readColumns(columns, cells, energyUnit);
+  const singleColumn = findInlineColumn(cells) ?? findSplitColumn(cellColumns);
+  const columns = singleColumn
+    ? classifySingleColumn(singleColumn, headers, format)
+    : classifyTableColumns(findTableColumns(cellColumns), headers, format);
+  return readColumns(columns, cells, format);
 }

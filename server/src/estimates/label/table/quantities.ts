@@ -19,7 +19,7 @@ const UNIT_PATTERNS: [Unit, string][] = [
 
 /** A number, or letters that resemble digits directly before "g", as in "Og" and "l.Sg". */
 const DIGITS_PATTERN =
-  '(?:(?<![a-z])(?:[ol]|s(?=g))|\\d)[\\do]{0,2}(?:[.,][\\dols]{1,2})?(?= ?g(?![a-z]))|\\d(?:\\d|o(?![a-z]))*(?:(?:[,·]|\\. ?)\\d+)?';
+  '(?:(?<![a-z])(?:[ol]|s(?=g))|\\d)[\\dol]{0,2}(?:[.,][\\dols]{1,2})?(?= ?g(?![a-z]))|\\d(?:\\d|o(?![a-z]))*(?:(?:[,·]|\\. ?)\\d+)?';
 
 const QUANTITY_PATTERN = new RegExp(
   `(?<digits>${DIGITS_PATTERN})(?: ?(?:${UNIT_PATTERNS.map(([unit, pattern]) => `(?<${unit}>${pattern})`).join('|')}))?`,

@@ -1,11 +1,16 @@
-import { findMinimum } from '../collections';
-import { matchesEnergy, matchesEnergyClosely, type Composition } from './energyCheck';
+import { minBy } from 'es-toolkit';
+import {
+  calculateMaxFiberG,
+  matchesEnergy,
+  matchesEnergyClosely,
+  type Composition,
+} from './energyCheck';
+import type { LabelFormat } from './labelFormat';
 import { getGramDigits } from './quantities';
 import type { Cell } from './rows';
 import type { ValueColumn } from './valueColumns';
 import type { TermKind } from './vocabulary';
 
-export type EnergyUnit = 'kcal' | 'kj';
 export type ColumnValues = Composition & { kcal: number };
 
 const KJ_PER_KCAL = 4.184;
@@ -21,7 +26,7 @@ const FIELD_KINDS = [
 /** A total precedes its parts, so the highest well-aligned cell of a kind wins. */
 function readDigits(cells: Cell[], kind: TermKind): string | null {
   const rowCells = cells.filter((cell) => cell.kind === kind);
-  const cell = findMinimum(rowCells, (cell) => Math.max(cell.rowDistance, ALIGNED_ROW_DISTANCE));
+  const cell = minBy(rowCells, (cell) => Math.max(cell.rowDistance, ALIGNED_ROW_DISTANCE));
   const isUnitExpected = cells.some(
     (cell) => cell.unit === 'g' && cell.kind && cell.kind !== 'servingSize',
   );
@@ -52,11 +57,20 @@ function listDecimalRepairs(cells: Cell[], composition: Composition): Compositio
   );
 }
 
-function listKcalCandidates(energyCells: Cell[], energyUnit: EnergyUnit): number[] {
+function listKcalCandidates(energyCells: Cell[], format: LabelFormat): number[] {
+  const energyUnit = format.hasKj && !format.hasKcal ? 'kj' : 'kcal';
   const values = energyCells
     .filter(({ unit }) => unit === energyUnit || unit === null)
     .map(({ digits }) => Number(digits) / (energyUnit === 'kj' ? KJ_PER_KCAL : 1));
   return [...new Set(values)].filter((kcal) => kcal <= MAX_KCAL);
+}
+
+/** A misread fiber value would widen the energy check, besides being wrong itself. */
+function omitImpossibleFiber(values: ColumnValues, format: LabelFormat): ColumnValues {
+  const maxFiberG = format.isNutritionFacts
+    ? values.carbsG
+    : calculateMaxFiberG(values.kcal, values);
+  return (values.fiberG ?? 0) <= maxFiberG ? values : { ...values, fiberG: undefined };
 }
 
 /** Whether a printed kJ value fits the macronutrients too, but is not `values.kcal`. */
@@ -70,20 +84,20 @@ function isContradictedByKj(values: ColumnValues, energyCells: Cell[]): boolean 
 /** Returns null unless exactly one reading of the column passes the energy check. */
 export function readColumn(
   { cells, energyCells }: ValueColumn,
-  energyUnit: EnergyUnit,
+  format: LabelFormat,
 ): ColumnValues | null {
   const composition = readComposition(cells);
   if (!composition) return null;
 
-  const kcalCandidates = listKcalCandidates(energyCells, energyUnit);
-  const literalReadings = kcalCandidates
-    .filter((kcal) => matchesEnergy(kcal, composition))
-    .map((kcal) => ({ ...composition, kcal }));
-  const repairedReadings = listDecimalRepairs(cells, composition).flatMap((repair) =>
-    kcalCandidates
-      .filter((kcal) => matchesEnergyClosely(kcal, repair))
-      .map((kcal) => ({ ...repair, kcal })),
+  const kcalCandidates = listKcalCandidates(energyCells, format);
+  const listReadings = (candidate: Composition): ColumnValues[] =>
+    kcalCandidates.map((kcal) => omitImpossibleFiber({ ...candidate, kcal }, format));
+  const literalReadings = listReadings(composition).filter((values) =>
+    matchesEnergy(values.kcal, values),
   );
+  const repairedReadings = listDecimalRepairs(cells, composition)
+    .flatMap(listReadings)
+    .filter((values) => matchesEnergyClosely(values.kcal, values));
   const [reading, otherReading] = literalReadings.length > 0 ? literalReadings : repairedReadings;
   return reading && !otherReading && !isContradictedByKj(reading, energyCells) ? reading : null;
 }

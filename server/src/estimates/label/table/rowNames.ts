@@ -1,7 +1,7 @@
 import { getHorizontalGap, getMeanHeight, type Term, type Tokens } from './tokens';
 import type { TermKind } from './vocabulary';
 
-const HEADER_KINDS: TermKind[] = ['per100gHeader', 'perServingHeader'];
+const HEADER_KINDS: TermKind[] = ['percentHeader', 'per100gHeader', 'perServingHeader'];
 const QUALIFIER_KINDS: TermKind[] = ['saturatedFat', 'otherNutrient'];
 /** In line heights. A term matches a word stem, so the gap includes the rest of the word. */
 const MAX_QUALIFIER_GAP = 4;

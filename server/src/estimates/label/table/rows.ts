@@ -1,4 +1,4 @@
-import { findMinimum, sumBy } from '../collections';
+import { minBy, sumBy } from 'es-toolkit';
 import type { TextBox } from '../ocr/ocrEngine';
 import { getAspectRatio } from '../ocr/rectangle';
 import { getHorizontalGap, getMeanHeight, type Amount, type Span, type Term } from './tokens';
@@ -53,7 +53,7 @@ function listRowCandidates(amount: Amount, anchors: Term[], slope: number): RowC
 function buildCell(amount: Amount, candidates: RowCandidate[], columnShift: number): Cell {
   const getRowDistance = ({ anchor, verticalOffset }: RowCandidate): number =>
     anchor.box === amount.box ? 0 : Math.abs(verticalOffset - columnShift);
-  const best = findMinimum(
+  const best = minBy(
     candidates.filter((candidate) => getRowDistance(candidate) < MAX_ROW_DISTANCE),
     (candidate) => getRowDistance(candidate) + COST_PER_HORIZONTAL_GAP * candidate.horizontalGap,
   );
@@ -79,7 +79,7 @@ function alignColumn(column: Amount[], anchors: Term[], boxes: TextBox[]): Cell[
     const cells = entries.map(({ amount, candidates }) => buildCell(amount, candidates, shift));
     return { cells, cost: sumBy(cells, (cell) => cell.rowDistance) + 1.1 * Math.abs(shift) };
   });
-  return findMinimum(alignments, ({ cost }) => cost)?.cells ?? [];
+  return minBy(alignments, ({ cost }) => cost)?.cells ?? [];
 }
 
 /** `columns` run from left to right, and the cells of each are anchors for the next. */

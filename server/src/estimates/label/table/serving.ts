@@ -1,4 +1,4 @@
-import { findMinimum } from '../collections';
+import { minBy } from 'es-toolkit';
 import type { ColumnValues } from './readColumn';
 import type { Cell } from './rows';
 
@@ -34,7 +34,7 @@ export function findServingG(
     const expectedG = (100 * serving.kcal) / per100g.kcal;
     const getErrorG = (grams: number): number => Math.abs(grams - expectedG);
     const weightsG = listWeightsG(['servingSize', null]);
-    return findMinimum(
+    return minBy(
       weightsG.filter((grams) => getErrorG(grams) <= 0.04 * grams),
       getErrorG,
     );

@@ -1,4 +1,4 @@
-import { findMinimum, sortBy } from '../collections';
+import { minBy, sortBy } from 'es-toolkit';
 import type { Cell } from './rows';
 import { getHorizontalGap, type Span } from './tokens';
 import { MACRONUTRIENTS } from './vocabulary';
@@ -27,7 +27,7 @@ function isEnergy({ kind, unit }: Cell): boolean {
 
 /** Returns the column that `span` is above or below, if any. */
 export function findColumnAt(columns: ValueColumn[], span: Span): ValueColumn | undefined {
-  return findMinimum(
+  return minBy(
     columns.filter(({ topCell }) => getHorizontalGap(topCell, span) < MAX_COLUMN_GAP),
     ({ topCell }) => getHorizontalGap(topCell, span),
   );
@@ -64,7 +64,7 @@ export function findTableColumns(cellColumns: Cell[][]): ValueColumn[] {
 
 /** Returns the values of a label that prints each one right after its name, or null. */
 export function findInlineColumn(allCells: Cell[]): ValueColumn | null {
-  const sortedCells = sortBy(allCells, ({ centerY }) => centerY);
+  const sortedCells = sortBy(allCells, ['centerY']);
   // Requiring "g", or a 9 misread for it, skips the footnote "Fat 9 • Carbohydrate 4 • Protein 4".
   const cells = sortedCells.filter(
     ({ isInline, unit, digits }) => isInline && (unit === 'g' || /\d9$/.test(digits)),
@@ -79,4 +79,15 @@ export function findInlineColumn(allCells: Cell[]): ValueColumn | null {
       isEnergy(cell) && Math.abs(cell.centerY - topEnergyCell.centerY) < 1.5 * cell.box.height,
   );
   return { cells, topCell, energyCells: energyRow };
+}
+
+/** Returns the values of a one-column table that is printed as two halves side by side, or null. */
+export function findSplitColumn(cellColumns: Cell[][]): ValueColumn | null {
+  const halves = cellColumns.filter((column) => column.some(isMacronutrient));
+  const cells = sortBy(halves.flat(), ['centerY']);
+  const macronutrientCells = cells.filter(isMacronutrient);
+  const [topCell] = macronutrientCells;
+  const isSplit = halves.length === 2 && macronutrientCells.length === MACRONUTRIENTS.length;
+  if (!topCell || !isSplit) return null;
+  return { cells, topCell, energyCells: cells.filter(isEnergy) };
 }

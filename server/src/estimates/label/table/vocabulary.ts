@@ -9,6 +9,7 @@ export type TermKind =
   | 'saturatedFat'
   | 'otherNutrient'
   | 'servingSize'
+  | 'percentHeader'
   | 'per100gHeader'
   | 'perServingHeader';
 
@@ -56,7 +57,7 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
   [
     'fat',
     [
-      '(?:ot[a-z]|[a-z]ta)[a-z1]? ?fa[tl]|(?<![a-z] ?)fat|lipid|gras+[aei]|gordura|vetten|t[lt]uszcz',
+      '(?:ot[a-z]|[a-z]ta)[a-z1]? ?f[aeo][tlir]|(?<![a-z] ?)fat|lipid|gras+[aei]|gordura|vetten|t[lt]uszcz',
       '\\b(?:fett|fedt|vet|masti|mascobe|tuky|zsir|rasvaa?)(?![a-z]{3})',
     ],
   ],
@@ -72,6 +73,7 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
       `${allowOneError('protein')}|rotein|protid|eiwei|eiwit|bia[lt]ko|bj?elan|beljak|bilkov|bielkov|feherje`,
     ],
   ],
+  ['percentHeader', ['(?<=%\\)? ?)(?:[rg]da|ri|dv|vd|di)']],
   ['per100gHeader', ['(?:per|pro|pour|por|para|je|na|/) ?[1il][0o]{2} ?(?:[gq9]|m[l1i]?|$)']],
   ['servingSize', ['erv(?:ing|e|\\.)? ?siz?e|serving ?[=:]|^(?:per|pour|par)(?= ?\\d)']],
   ['perServingHeader', ['(?:per|/) ?serv|por[tcz]i?[oae]']],
