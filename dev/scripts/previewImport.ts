@@ -67,8 +67,8 @@ async function previewImport(): Promise<void> {
   }
 
   const { records, skippedRows } = result;
-  const lines = records.map(({ type, payload }) => `${JSON.stringify({ type, payload })}\n`);
-  process.stdout.write(lines.join(''));
+  const lines = records.map(({ type, payload }) => JSON.stringify({ type, payload }));
+  if (lines.length > 0) console.log(lines.join('\n'));
   for (const { location, reason } of skippedRows) console.error(`${location} skipped: ${reason}`);
   console.error(`Records: ${records.length}. Skipped: ${skippedRows.length}.`);
 }

@@ -1,11 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { buildPlan, buildProfile, buildTargets } from '@weektide/core/test/builders';
 import { readSample } from '@weektide/core/test/importFiles';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/interactions';
 
 const HOME_MADE_SHEET = 'Date;Weight\n03/02/2026;231,4\n05/02/2026;230,2\n07/02/2026;22\nholiday;';
+const PLAN_RECORDS = [
+  { type: 'profile', id: 'profile', payload: buildProfile() },
+  { type: 'medicationPlan', id: '2027-01-01', payload: buildPlan() },
+  { type: 'targets', id: '2027-01-01', payload: buildTargets() },
+];
 
 async function chooseFile(page, name, content) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -41,7 +47,7 @@ test('Import', async ({ page, server, openAccount }) => {
 });
 
 test('Export with no logs', async ({ page, server, openAccount }) => {
-  await openAccount({ weekCount: 0 });
+  await openAccount({ weekCount: 0, records: PLAN_RECORDS });
   await page.goto(`${server.url}/export`);
   await page.getByText('Your data is yours').waitFor();
   await captureScreen(page, 'export-empty');

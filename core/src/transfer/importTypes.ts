@@ -25,6 +25,9 @@ export interface ImportQuestion {
   example: string;
 }
 
+/** The number of rows read between two progress reports. */
+export const ROWS_PER_BATCH = 1000;
+
 /** Receives a fraction from 0 to 1. It is awaited, so it can yield to the UI or throw to cancel. */
 export type ProgressListener = (fraction: number) => Promise<void> | void;
 

@@ -46,7 +46,7 @@ export async function readImport(bytes: Uint8Array, options: ImportOptions): Pro
     const files = unpackFile(bytes);
     const recordsFile = files.find(({ text }) => isRecordsFile(text));
     const content = recordsFile
-      ? readRecordsFile(recordsFile.text)
+      ? await readRecordsFile(recordsFile.text, options.onProgress)
       : await readTables(files, options);
     return { status: 'ready', ...content };
   } catch (error) {

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { writeSchema } from '../api/sync';
 import { isLogType, PAYLOAD_SCHEMAS } from '../records/recordTypes';
 import { FileError } from './importErrors';
-import type { ImportContent, LogRecord, TypedRecord } from './importTypes';
+import {
+  ROWS_PER_BATCH,
+  type ImportContent,
+  type LogRecord,
+  type ProgressListener,
+  type TypedRecord,
+} from './importTypes';
 import { findDailyId } from './recordIdentity';
 import { createZoneConverter } from './zoneConverter';
 
@@ -28,7 +34,7 @@ function parseRecordsFile(text: string): RecordsFile {
     return recordsFileSchema.parse(JSON.parse(text));
   } catch (cause) {
     throw new FileError(
-      'This file isn’t a table or a complete Weektide export. Choose a CSV or ZIP file.',
+      "This file isn't a table or a complete Weektide export. Choose a CSV or ZIP file.",
       { cause },
     );
   }
@@ -45,11 +51,16 @@ function prepareLog(record: LogRecord): LogRecord {
 }
 
 /** Reads the logs of our own JSON export. The account keeps its own plan and settings. */
-export function readRecordsFile(text: string): ImportContent {
+export async function readRecordsFile(
+  text: string,
+  onProgress?: ProgressListener,
+): Promise<ImportContent> {
+  const { records } = parseRecordsFile(text);
   const zones = createZoneConverter();
   const content: ImportContent = { records: [], skippedRows: [] };
 
-  for (const [index, record] of parseRecordsFile(text).records.entries()) {
+  for (const [index, record] of records.entries()) {
+    if (index % ROWS_PER_BATCH === 0) await onProgress?.(index / records.length);
     if (!isLogType(record.type)) continue;
     if (
       isValidLog(record) &&

@@ -68,7 +68,7 @@ test.each([
 });
 
 test.each([
-  ['cronometer-biometrics.csv', 'Line 3', '“Blood Pressure” isn’t a weight.'],
+  ['cronometer-biometrics.csv', 'Line 3', "“Blood Pressure” isn't a weight."],
   ['loseit-food-logs.csv', 'Line 5', 'This was deleted in the other app.'],
   ['shotsy-lbs.csv', 'Line 6', 'There is nothing to import.'],
   ['withings-weight.csv', 'Line 3', 'A later entry for the same day is used.'],

@@ -40,7 +40,7 @@ test.each([
     'larger than 20 MB',
   ],
   ['an empty file', () => '', 'is empty'],
-  ['a JPEG', () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), 'isn’t a table'],
+  ['a JPEG', () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), "isn't a table"],
   ['UTF-16 text', () => Buffer.from(`\ufeff${WEIGHT_TABLE}`, 'utf16le'), 'save it as “CSV UTF-8”'],
   [
     'an Excel workbook',
@@ -48,7 +48,7 @@ test.each([
     'save the sheet as “CSV UTF-8”',
   ],
   ['a truncated archive', () => buildZip({ 'a.csv': WEIGHT_TABLE }).slice(0, 50), 'damaged'],
-  ['the JSON of another app', () => '{"days":[]}', 'isn’t a table or a complete Weektide export'],
+  ['the JSON of another app', () => '{"days":[]}', "isn't a table or a complete Weektide export"],
   [
     'a table with too many rows',
     () => WEIGHT_TABLE + 'x\n'.repeat(1_000_000),

@@ -22,7 +22,7 @@ function decodeFile(name: string | null, bytes: Uint8Array): TextFile {
     return { name, text: new TextDecoder('utf-8', { fatal: true }).decode(bytes) };
   } catch (cause) {
     throw new FileError(
-      `${name ?? 'This file'} isn’t a table that Weektide can read. If it is a spreadsheet, save it as “CSV UTF-8” and try again.`,
+      `${name ?? 'This file'} isn't a table that Weektide can read. If it is a spreadsheet, save it as “CSV UTF-8” and try again.`,
       { cause },
     );
   }

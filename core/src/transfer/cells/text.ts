@@ -1,5 +1,6 @@
 import { unescapeFormula } from '../formulaEscape';
 
+const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Spaces and punctuation. `%` stays, so that "Fat (%)" differs from "Fat". */
 const SEPARATORS = /[\s!-$&-/:-@[-`{-~®\u2010-\u2027]/g;
@@ -7,9 +8,14 @@ const SEPARATORS = /[\s!-$&-/:-@[-`{-~®\u2010-\u2027]/g;
 const CONTROL_CHARACTERS = /[\0-\x08\x0b-\x1f\x7f]/g;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
+/** Hermes calls into the platform for each `normalize`, which ASCII text does not need. */
+function normalizeText(text: string, form: 'NFC' | 'NFKD'): string {
+  return NON_ASCII.test(text) ? text.normalize(form) : text;
+}
+
 /** Returns `text` in lower case, without accents and with full-width forms as ASCII. */
 export function foldText(text: string): string {
-  return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
+  return normalizeText(text, 'NFKD').replace(COMBINING_MARKS, '').toLowerCase();
 }
 
 /** Returns the same keyword for spellings that differ in case, accents, spaces or punctuation. */
@@ -19,7 +25,7 @@ export function toKeyword(text: string): string {
 
 /** Returns the user's own words in `cell`, cut to `maxLength` UTF-16 code units. */
 export function parseText(cell: string, maxLength: number): string {
-  const text = unescapeFormula(cell).replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
+  const text = normalizeText(unescapeFormula(cell), 'NFC').replace(CONTROL_CHARACTERS, '').trim();
   return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
 }
 

@@ -55,7 +55,7 @@ test('keeps a shot that shares its row with another medicine', async () => {
 
   expect(result).toMatchObject({
     records: [{ payload: { productId: 'zepbound' } }],
-    skippedRows: [{ reason: '“Cagrilintide 1 mg” isn’t a medicine that Weektide tracks.' }],
+    skippedRows: [{ reason: "“Cagrilintide 1 mg” isn't a medicine that Weektide tracks." }],
   });
 });
 
@@ -78,14 +78,14 @@ test('reads a table whose time is in UTC and whose dose has its own columns', as
 });
 
 test.each([
-  [{ shot: 'Retatrutide 2 mg' }, '“Retatrutide 2 mg” isn’t a medicine that Weektide tracks.'],
+  [{ shot: 'Retatrutide 2 mg' }, "“Retatrutide 2 mg” isn't a medicine that Weektide tracks."],
   [{ shot: 'Tirzepatide 25 units' }, '“Tirzepatide 25 units” has no dose in mg.'],
   [
     { shot: 'Tirzepatide 30 mg vial 5 mg' },
     '“Tirzepatide 30 mg vial 5 mg” has more than one amount in mg.',
   ],
   [{ shot: 'Tirzepatide 75 mg' }, 'Dose: 75 mg is outside 0.1–50 mg.'],
-  [{ time: 'bedtime' }, '“bedtime” isn’t a time of day.'],
+  [{ time: 'bedtime' }, "“bedtime” isn't a time of day."],
 ])('skips the dose of %j and keeps the weight beside it', async (cells, reason) => {
   const result = await importFile(buildShotTable({ ...cells, weight: '90' }));
 

@@ -28,7 +28,7 @@ function readInstantMs(row: DatedRow, timeZone: string, { columns, zones }: RowC
 
   const cell = getCell(row, columns.time);
   const timeMs = cell === '' ? (row.timeMs ?? DEFAULT_TIME_MS) : parseTime(cell);
-  if (timeMs === null) throw new RowError(`${quoteCell(cell)} isn’t a time of day.`);
+  if (timeMs === null) throw new RowError(`${quoteCell(cell)} isn't a time of day.`);
   return zones.toInstantMs(Date.parse(row.date) + timeMs, timeZone);
 }
 
@@ -42,7 +42,7 @@ function readDose(row: DatedRow, context: RowContext): Dose {
 
   const timeZone = getCell(row, columns.timeZone) || context.timeZone;
   if (!context.zones.isValidZone(timeZone)) {
-    throw new RowError(`${quoteCell(timeZone)} isn’t a time zone.`);
+    throw new RowError(`${quoteCell(timeZone)} isn't a time zone.`);
   }
 
   return {

@@ -70,7 +70,7 @@ test.each([
   ['Total,,1800,90', 'This is a total of other rows.'],
   ['Egg,Lunch,n/a,6', 'Calories: there is no value.'],
   ['Egg,Lunch,"46,800",6', 'Calories: 46800 kcal is outside 0–5000 kcal.'],
-  ['Egg,Lunch,78,lots', 'Protein: “lots” isn’t an amount in g.'],
+  ['Egg,Lunch,78,lots', "Protein: “lots” isn't an amount in g."],
 ])('skips %s with the reason', async (cells, reason) => {
   const result = await importFile(`Date,Name,Type,Calories,Protein (g)\n2026-03-02,${cells}`);
 

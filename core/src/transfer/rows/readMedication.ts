@@ -53,7 +53,7 @@ export function readMedication(description: string, formHint: string): Medicatio
   const brandProducts = PRODUCTS.filter(({ id }) => text.includes(id.replace('-tablets', '')));
   const drugProduct = brandProducts[0] ?? PRODUCTS.find(({ drug }) => text.includes(drug));
   if (!drugProduct) {
-    throw new RowError(`${quoteCell(description)} isn’t a medicine that Weektide tracks.`);
+    throw new RowError(`${quoteCell(description)} isn't a medicine that Weektide tracks.`);
   }
 
   const doseMg = readDoseMg(description);

@@ -18,13 +18,17 @@ export function readQuantity(
   if (cell === '') throw new RowError(`${label}: there is no value.`);
   const quantity = parseQuantity(cell, thousandsMarks);
   if (!quantity || (quantity.unit && !units.includes(quantity.unit))) {
-    throw new RowError(`${label}: ${quoteCell(cell)} isn’t an amount in ${units.join(' or ')}.`);
+    throw new RowError(`${label}: ${quoteCell(cell)} isn't an amount in ${units.join(' or ')}.`);
   }
   return quantity;
 }
 
-export function requireInRange(value: number, { label, units, range }: QuantityRule): number {
-  if (isInRange(value, range)) return value;
+export function createRangeError(value: number, { label, units, range }: QuantityRule): RowError {
   const [unit] = units;
-  throw new RowError(`${label}: ${value} ${unit} is outside ${range.min}–${range.max} ${unit}.`);
+  return new RowError(`${label}: ${value} ${unit} is outside ${range.min}–${range.max} ${unit}.`);
+}
+
+export function requireInRange(value: number, rule: QuantityRule): number {
+  if (isInRange(value, rule.range)) return value;
+  throw createRangeError(value, rule);
 }

@@ -34,7 +34,7 @@ export interface RowResult {
 
 function checkRow(row: CsvRow, { header, columns }: Table): void {
   if (row.hasUnclosedQuote) {
-    throw new RowError(`A quotation mark isn’t closed, so this runs on to line ${row.lastLine}.`);
+    throw new RowError(`A quotation mark isn't closed, so this runs on to line ${row.lastLine}.`);
   }
   if (row.cells.slice(header.length).some((cell) => cell.trim() !== '')) {
     throw new RowError('There are more values than columns. Look for a stray comma.');

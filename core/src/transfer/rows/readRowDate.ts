@@ -13,7 +13,7 @@ export function readRowDate(row: CsvRow, context: RowContext): DatedRow {
   const cell = getCell(row, columns.date);
   if (cell === '') throw new RowError('There is no date.');
   const dateTime = parseDateTime(cell, context.dateOrder);
-  if (!dateTime) throw new RowError(`${quoteCell(cell)} isn’t a date with a day, month and year.`);
+  if (!dateTime) throw new RowError(`${quoteCell(cell)} isn't a date with a day, month and year.`);
 
   let epochDay = dateTime.epochDay;
   let timeMs = parseTime(getCell(row, columns.time)) ?? dateTime.timeMs;

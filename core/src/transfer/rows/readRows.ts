@@ -1,14 +1,12 @@
 import { toEpochDay } from '../../calendar/calendarDate';
 import { getCalendarDate } from '../../calendar/timeZone';
 import { findThousandsMarks } from '../cells/quantity';
-import type { ImportOptions } from '../importTypes';
+import { ROWS_PER_BATCH, type ImportOptions } from '../importTypes';
 import { resolveDateOrder } from '../questions';
 import { getCell, type Table } from '../table/readTable';
 import { createZoneConverter } from '../zoneConverter';
 import { createRowReader, type RowResult } from './readRow';
 import type { RowContext } from './rowContext';
-
-const ROWS_PER_BATCH = 1000;
 
 function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions): RowContext {
   const { columns, commentUnit, rows } = table;

@@ -20,7 +20,7 @@ export function readSideEffect(row: DatedRow, { columns }: RowContext): LogEntry
   const cell = getCell(row, columns.severity);
   const keyword = toKeyword(cell);
   const severity = SEVERITIES.find((level) => SEVERITY_NAMES[level].toLowerCase() === keyword);
-  if (!severity) throw new RowError(`Severity: ${quoteCell(cell)} isn’t mild, medium or strong.`);
+  if (!severity) throw new RowError(`Severity: ${quoteCell(cell)} isn't mild, medium or strong.`);
 
   const note = parseNote(getTextCell(row, columns.note));
   return [{ type: 'sideEffect', payload: { date: row.date, symptom, severity, note } }];

@@ -17,10 +17,11 @@ test.each([
 test.each([
   ['2026-03-02,29.9,kg', 'Weight: 29.9 kg is outside 30–350 kg.'],
   ['2026-03-02,350.1,kg', 'Weight: 350.1 kg is outside 30–350 kg.'],
-  ['2026-03-02,#REF!,kg', 'Weight: “#REF!” isn’t an amount in kg or lb or st.'],
-  ['2026-03-02,180,jin', 'Weight: the unit “jin” isn’t kg, lb or st.'],
+  ['2026-03-02,22,lb', 'Weight: 22 lb is outside 66.1–771.6 lb.'],
+  ['2026-03-02,#REF!,kg', "Weight: “#REF!” isn't an amount in kg or lb or st."],
+  ['2026-03-02,180,jin', "Weight: the unit “jin” isn't kg, lb or st."],
   ['2027-01-09,90,kg', '“2027-01-09” is in the future.'],
-  ['2 March,90,kg', '“2 March” isn’t a date with a day, month and year.'],
+  ['2 March,90,kg', "“2 March” isn't a date with a day, month and year."],
   [',90,kg', 'There is no date.'],
 ])('skips %s with the reason', async (row, reason) => {
   const result = await importFile(`Date,Weight,Unit\n${row}`);

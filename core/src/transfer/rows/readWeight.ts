@@ -1,11 +1,13 @@
-import { WEIGHT_KG_RANGE } from '../../records/limits';
-import { convertToKg, POUNDS_PER_STONE } from '../../units/weight';
+import { isInRange, WEIGHT_KG_RANGE } from '../../records/limits';
+import type { WeightUnit } from '../../records/profile';
+import { roundToDecimals } from '../../units/decimal';
+import { convertFromKg, convertToKg, POUNDS_PER_STONE } from '../../units/weight';
 import { findUnit, type Quantity } from '../cells/quantity';
 import { quoteCell, RowError } from '../importErrors';
 import type { LogEntry } from '../importTypes';
 import { AmbiguityError } from '../questions';
 import { getCell } from '../table/readTable';
-import { readQuantity, requireInRange, type QuantityRule } from './readQuantity';
+import { createRangeError, readQuantity, type QuantityRule } from './readQuantity';
 import type { DatedRow, RowContext } from './rowContext';
 
 const WEIGHT: QuantityRule = { label: 'Weight', units: ['kg', 'lb', 'st'], range: WEIGHT_KG_RANGE };
@@ -28,11 +30,21 @@ function readWeightCell(cell: string): Quantity {
   return stone && pounds ? combineStoneAndPounds(stone, pounds) : readQuantity(cell, WEIGHT);
 }
 
+function convertToValidKg(value: number, unit: WeightUnit): number {
+  const kg = convertToKg(value, unit);
+  if (isInRange(kg, WEIGHT_KG_RANGE)) return kg;
+
+  const convertLimit = (limitKg: number): number =>
+    roundToDecimals(convertFromKg(limitKg, unit), 1);
+  const range = { min: convertLimit(WEIGHT_KG_RANGE.min), max: convertLimit(WEIGHT_KG_RANGE.max) };
+  throw createRangeError(value, { ...WEIGHT, units: [unit], range });
+}
+
 export function readWeight(row: DatedRow, context: RowContext): LogEntry[] {
   const { columns } = context;
   const metric = getCell(row, columns.metric);
   if (!columns.weight && !WEIGHT_METRIC.test(metric)) {
-    throw new RowError(`${quoteCell(metric)} isn’t a weight.`);
+    throw new RowError(`${quoteCell(metric)} isn't a weight.`);
   }
 
   const column = columns.weight ?? columns.amount;
@@ -46,9 +58,10 @@ export function readWeight(row: DatedRow, context: RowContext): LogEntry[] {
   const unit = quantity.unit ?? (unitCell === '' ? tableUnit : (findUnit(unitCell) ?? unitCell));
   if (unit === undefined) throw new AmbiguityError({ key: 'weightUnit', example: cell });
   if (unit !== 'kg' && unit !== 'lb' && unit !== 'st') {
-    throw new RowError(`Weight: the unit ${quoteCell(unit)} isn’t kg, lb or st.`);
+    throw new RowError(`Weight: the unit ${quoteCell(unit)} isn't kg, lb or st.`);
   }
 
-  const kg = requireInRange(convertToKg(quantity.value, unit), WEIGHT);
-  return [{ type: 'weight', payload: { date: row.date, kg } }];
+  return [
+    { type: 'weight', payload: { date: row.date, kg: convertToValidKg(quantity.value, unit) } },
+  ];
 }

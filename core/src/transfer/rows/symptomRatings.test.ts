@@ -36,6 +36,6 @@ test('skips an invalid rating and keeps the others of its row', async () => {
 
   expect(result).toMatchObject({
     records: [{ id: '2026-03-02:fatigue' }],
-    skippedRows: [{ reason: 'Nausea: “11” isn’t a rating from 0 to 10.' }],
+    skippedRows: [{ reason: "Nausea: “11” isn't a rating from 0 to 10." }],
   });
 });

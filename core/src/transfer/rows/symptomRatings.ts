@@ -55,7 +55,7 @@ export function readRating(row: DatedRow, column: RatingColumn, context: RowCont
   if (rating === 0) return [];
   if (rating === null) {
     throw new RowError(
-      `${getSymptomName(symptom)}: ${quoteCell(cell)} isn’t a rating from 0 to 10.`,
+      `${getSymptomName(symptom)}: ${quoteCell(cell)} isn't a rating from 0 to 10.`,
     );
   }
 

@@ -50,6 +50,7 @@ export function PreviewStep({
         fileName={fileName}
         newRecords={newRecords}
         existingCount={records.length - newRecords.length}
+        skippedCount={skippedRows.length}
       />
       {LOG_KINDS.map((kind) => (
         <SamplesCard key={kind.type} kind={kind} records={newRecords} />

@@ -16,8 +16,8 @@ const CHOICES: Record<ImportQuestion['key'], (ListRowContent & { answer: ImportA
     { title: 'Stone (st)', answer: { weightUnit: 'st' } },
   ],
   dateOrder: [
-    { title: 'Month first', subtitle: '03/02 is March 2', answer: { dateOrder: 'month-first' } },
-    { title: 'Day first', subtitle: '03/02 is 3 February', answer: { dateOrder: 'day-first' } },
+    { title: 'Month first', subtitle: 'As in 12/31/2026', answer: { dateOrder: 'month-first' } },
+    { title: 'Day first', subtitle: 'As in 31/12/2026', answer: { dateOrder: 'day-first' } },
   ],
 };
 

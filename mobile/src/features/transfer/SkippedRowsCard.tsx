@@ -5,19 +5,17 @@ import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { ListRow } from '@/design/components/ListRow';
-import { useFormatter } from '@/services/calendar/calendarContext';
 
 const INITIAL_ROW_COUNT = 5;
 const ROWS_PER_PAGE = 100;
 
 export function SkippedRowsCard({ rows }: { rows: SkippedRow[] }): ReactElement {
-  const formatter = useFormatter();
   const sortedRows = useMemo(() => sortSkippedRows(rows), [rows]);
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
 
   return (
     <Card>
-      <CardHeader title={`${formatter.formatNumber(rows.length)} skipped`} />
+      <CardHeader title="Skipped" />
       {sortedRows.slice(0, visibleCount).map(({ location, reason }, index) => (
         <ListRow key={index} title={location} subtitle={reason} />
       ))}

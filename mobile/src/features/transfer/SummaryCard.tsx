@@ -16,6 +16,7 @@ interface SummaryCardProps {
   fileName: string;
   newRecords: LogRecord[];
   existingCount: number;
+  skippedCount: number;
 }
 
 function formatDateRange({ from, to }: DateRange, formatter: Formatter): string {
@@ -27,6 +28,7 @@ export function SummaryCard({
   fileName,
   newRecords,
   existingCount,
+  skippedCount,
 }: SummaryCardProps): ReactElement {
   const formatter = useFormatter();
   const range = findDateRange(newRecords);
@@ -45,6 +47,9 @@ export function SummaryCard({
         <AppText color="textSecondary">
           {range ? formatDateRange(range, formatter) : 'This file has no new entries.'}
         </AppText>
+        {skippedCount > 0 && (
+          <Caption>{`${formatter.formatNumber(skippedCount)} skipped, listed below`}</Caption>
+        )}
       </View>
       {existingCount > 0 && (
         <Banner
