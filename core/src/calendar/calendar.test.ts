@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addCalendarDays, countDaysBetween, getWeekRange } from './calendarDate';
-import { getCalendarDate, getInstant } from './timeZone';
+import { getCalendarDate, getClockTime, getInstant } from './timeZone';
 
 test.each([
   ['2027-03-08', 7, '2027-03-15'],
@@ -34,4 +34,15 @@ test.each([
   ['2027-03-15', '2027-03-16T00:00:00.000Z'],
 ])('20:00 in New York on %s is %s', (date, expected) => {
   expect(getInstant(date, '20:00', 'America/New_York').toISOString()).toBe(expected);
+});
+
+test.each([
+  ['2027-03-14T06:59:00Z', 'America/New_York', '01:59'],
+  ['2027-03-14T07:00:00Z', 'America/New_York', '03:00'],
+  ['2027-11-07T06:30:00Z', 'America/New_York', '01:30'],
+  ['2027-01-08T12:00:00Z', 'America/St_Johns', '08:30'],
+  // The tests run in New York, which skips 02:30 on this date.
+  ['2027-03-14T02:30:00Z', 'Europe/London', '02:30'],
+])('%s in %s is %s', (instant, timeZone, expected) => {
+  expect(getClockTime(instant, timeZone)).toBe(expected);
 });
