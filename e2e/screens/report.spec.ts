@@ -68,7 +68,10 @@ for (const [name, account] of Object.entries(ACCOUNTS)) {
   });
 }
 
-test("the PDF's summary fits its first page when it also names a filter", async ({ page, openAccount }) => {
+test("the PDF's summary fits its first page when it also names a filter", async ({
+  page,
+  openAccount,
+}) => {
   await openAccount(ACCOUNTS.crowded);
   await openReport(page);
   await chooseOption(page, '3 mg');
@@ -76,7 +79,6 @@ test("the PDF's summary fits its first page when it also names a filter", async 
   const preview = await openPrintPreview(page);
 
   const { height } = await preview.getByRole('main').boundingBox();
-  console.log(height);
   expect(height).toBeLessThanOrEqual(SMALLEST_PAGE.height);
 });
 

@@ -50,12 +50,7 @@ function buildSideEffectRecord(fields) {
 
 /** Daily dosing, 19 dose changes, every listed symptom, typed ones, and notes of the maximum length. */
 export function buildCrowdedAccount() {
-  const symptoms = [
-    ...COMMON_SYMPTOMS,
-    'Tingling hands',
-    'כאב גב',
-    'Hiccups',
-  ];
+  const symptoms = [...COMMON_SYMPTOMS, 'Tingling hands', 'כאב גב', 'Hiccups'];
   const notes = [MARKUP_NOTE, 'A long note. '.repeat(76), 'x'.repeat(1000)];
   const doses = listIndexes(80).map((index) => ({
     type: 'dose',

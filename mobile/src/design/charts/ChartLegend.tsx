@@ -19,7 +19,16 @@ export function ChartLegend({ items }: { items: LegendItem[] }): ReactElement {
       {items.map(({ label, color, isDotted }) => (
         <Row key={label} style={styles.item}>
           <Svg width={16} height={8}>
-            <Line x1={2} x2={14} y1={4} y2={4} stroke={colors[color]} strokeWidth={isDotted ? 2 : 3} strokeDasharray={isDotted ? [1, 4] : undefined} strokeLinecap="round" />
+            <Line
+              x1={2}
+              x2={14}
+              y1={4}
+              y2={4}
+              stroke={colors[color]}
+              strokeWidth={isDotted ? 2 : 3}
+              strokeDasharray={isDotted ? [1, 4] : undefined}
+              strokeLinecap="round"
+            />
           </Svg>
           <Caption>{label}</Caption>
         </Row>

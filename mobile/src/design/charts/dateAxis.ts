@@ -37,7 +37,9 @@ export function buildDateAxis(
   const style = getDateStyle(roundDates, range);
   const ticks = [...roundDates, from, to]
     .map((date): AxisTick => ({ value: toEpochDay(date), label: formatDate(date, style) }))
-    .filter((tick, _index, allTicks) => tick === allTicks.find(({ label }) => label === tick.label));
+    .filter(
+      (tick, _index, allTicks) => tick === allTicks.find(({ label }) => label === tick.label),
+    );
   if (today && from <= today && today <= to)
     ticks.push({ value: toEpochDay(today), label: 'Today', isEmphasized: true });
   return { domain: [toEpochDay(from), toEpochDay(to)], ticks };

@@ -1,10 +1,6 @@
 import type { Formatter } from '@weektide/core/format/formatter';
 import type { WeightUnit } from '@weektide/core/records/profile';
-import {
-  convertFromKg,
-  convertToKg,
-  splitIntoStoneAndPounds,
-} from '@weektide/core/units/weight';
+import { convertFromKg, convertToKg, splitIntoStoneAndPounds } from '@weektide/core/units/weight';
 import { scaleLinear } from 'd3-scale';
 import type { Axis } from '@/design/charts/chartTypes';
 

@@ -27,7 +27,10 @@ export function GoalCard({ weightKg }: { weightKg: number }): ReactElement {
   );
   // Three weights in stone and pounds do not fit on one line with their labels.
   const separator = weightUnit === 'st' ? '\n' : ' ';
-  const remainingText = [formatWeight(remainingKg, weightUnit), profile.isMaintaining ? 'from goal' : 'to go'].join(separator);
+  const remainingText = [
+    formatWeight(remainingKg, weightUnit),
+    profile.isMaintaining ? 'from goal' : 'to go',
+  ].join(separator);
 
   return (
     <Card>
@@ -45,11 +48,17 @@ export function GoalCard({ weightKg }: { weightKg: number }): ReactElement {
         color={remainingKg === 0 ? 'success' : 'primary'}
       />
       <Row isSpaced>
-        <Caption>Start{separator}{formatWeight(profile.startWeightKg, weightUnit)}</Caption>
+        <Caption>
+          Start{separator}
+          {formatWeight(profile.startWeightKg, weightUnit)}
+        </Caption>
         <AppText variant="captionStrong" align="center">
           {remainingKg === 0 ? 'Goal reached' : remainingText}
         </AppText>
-        <Caption align="right">Goal{separator}{formatWeight(profile.goalWeightKg, weightUnit)}</Caption>
+        <Caption align="right">
+          Goal{separator}
+          {formatWeight(profile.goalWeightKg, weightUnit)}
+        </Caption>
       </Row>
     </Card>
   );

@@ -36,7 +36,10 @@ export function IntakeChart({ days, intake, metric, color }: IntakeChartProps): 
 
   const average = calculateAverageIntake(intake, metric);
   const targetBars = days.map(({ targets }, x) => ({ x, y: targets[metric] }));
-  const targetLine = targetBars.flatMap(({ x, y }) => [{ x: x - 0.5, y }, { x: x + 0.5, y }]);
+  const targetLine = targetBars.flatMap(({ x, y }) => [
+    { x: x - 0.5, y },
+    { x: x + 0.5, y },
+  ]);
   const bars = days.map(({ date, targets }, x) => {
     const amount = intake.find((day) => day.date === date)?.[metric] ?? null;
     const amountText =
@@ -74,7 +77,7 @@ export function IntakeChart({ days, intake, metric, color }: IntakeChartProps): 
           <>
             <ChartBars plot={plot} points={targetBars} color="border" />
             <ChartBars plot={plot} points={bars} color={color} />
-<ChartLine plot={plot} points={targetLine} color="inputBorder" isDotted />
+            <ChartLine plot={plot} points={targetLine} color="inputBorder" isDotted />
           </>
         )}
       </Chart>

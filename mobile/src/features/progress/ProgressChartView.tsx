@@ -22,7 +22,8 @@ interface ProgressChartViewProps {
 function listLegendItems(hasProjection: boolean, hasGoal: boolean): LegendItem[] {
   const items: LegendItem[] = [{ label: 'Trend', color: 'primary' }];
   if (hasGoal) items.push({ label: 'Goal', color: 'success', isDotted: true });
-  if (hasProjection) items.push({ label: 'Projection (an estimate)', color: 'textSecondary', isDotted: true });
+  if (hasProjection)
+    items.push({ label: 'Projection (an estimate)', color: 'textSecondary', isDotted: true });
   return items;
 }
 

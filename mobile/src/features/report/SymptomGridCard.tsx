@@ -46,7 +46,10 @@ export function SymptomGridCard({
 
   return (
     <Card>
-      <CardHeader title={GRID_TITLES[axis]} subtitle="Strongest rating, and how many times logged" />
+      <CardHeader
+        title={GRID_TITLES[axis]}
+        subtitle="Strongest rating, and how many times logged"
+      />
       <View onLayout={onLayout} style={styles.rows}>
         {rows.map((row, index) => (
           <Fragment key={row.symptomKey}>

@@ -2,10 +2,7 @@ import type { Formatter } from '@weektide/core/format/formatter';
 import type { WeightChart } from '@weektide/core/progress/weightChart';
 import type { WeightUnit } from '@weektide/core/records/profile';
 import { buildDateAxis } from '@/design/charts/dateAxis';
-import {
-  layOutAxisLabels,
-  type PositionedLabel,
-} from '@/design/charts/labelLayout';
+import { layOutAxisLabels, type PositionedLabel } from '@/design/charts/labelLayout';
 import { buildDotsPath, buildLinePath, createPlot } from '@/design/charts/plotGeometry';
 import { buildWeightAxis } from '../plan/weightAxis';
 import { buildWeightMarks } from '../progress/weightMarks';
