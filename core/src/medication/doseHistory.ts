@@ -19,18 +19,28 @@ export function findPlanOnDate(
   return plans.findLast((plan) => plan.activeFrom <= date) ?? plans[0];
 }
 
-/** Returns `doses` and the dose reported in onboarding, unless a logged dose has the same date. */
+/** Returns the dose reported in onboarding, unless one of `doses` has the same date. */
+export function findOnboardingDose(
+  doses: Dose[],
+  plans: MedicationPlan[],
+  currentTimeZone: string,
+): Dose | undefined {
+  const plan = plans.find(({ lastDoseAt }) => lastDoseAt !== null);
+  if (!plan?.lastDoseAt) return undefined;
+
+  const { drug, form, productId, doseMg, lastDoseAt: takenAt } = plan;
+  const timeZone = plan.lastDoseTimeZone ?? currentTimeZone;
+  const date = getCalendarDate(takenAt, timeZone);
+  if (doses.some((dose) => dose.date === date)) return undefined;
+  return { drug, form, productId, doseMg, takenAt, date, timeZone, site: null };
+}
+
+/** Returns `doses`, preceded by the result of `findOnboardingDose` if there is one. */
 export function includeOnboardingDose(
   doses: Dose[],
   plans: MedicationPlan[],
   timeZone: string,
 ): Dose[] {
-  const plan = plans.find(({ lastDoseAt }) => lastDoseAt !== null);
-  if (!plan?.lastDoseAt) return doses;
-
-  const date = getCalendarDate(plan.lastDoseAt, timeZone);
-  if (doses.some((dose) => dose.date === date)) return doses;
-
-  const { drug, form, productId, doseMg, lastDoseAt: takenAt } = plan;
-  return [{ drug, form, productId, doseMg, takenAt, date, timeZone, site: null }, ...doses];
+  const onboardingDose = findOnboardingDose(doses, plans, timeZone);
+  return onboardingDose ? [onboardingDose, ...doses] : doses;
 }

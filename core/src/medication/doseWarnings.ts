@@ -3,12 +3,13 @@ import { minutesInDay } from 'date-fns/constants';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { Dose, DoseForm, Drug, IntervalDays, Medication } from '../records/medication';
 import { findLatestDose } from './doseHistory';
+import { isSameRegimen, type Prescription } from './planChanges';
 import { findProduct, hasSameDrugAndForm, PRODUCTS, type Product } from './products';
 
 /** A fact that the user confirms before a dose or plan is saved. None of them blocks saving. */
 export type DoseWarning =
   | { kind: 'early'; dueDate: CalendarDate }
-  | { kind: 'repeated'; minutesAfterOtherDose: number }
+  | { kind: 'repeated'; takenAt: string; minutesAfterOtherDose: number }
   | { kind: 'aboveHighestStrength'; doseMg: number; highestMg: number }
   | { kind: 'moreThanDouble'; doseMg: number; previousMg: number }
   | { kind: 'unlistedRegimen'; drug: Drug; form: DoseForm; intervalDays: IntervalDays };
@@ -51,6 +52,18 @@ export function getRegimenWarnings(
   return isListed ? [] : [{ kind: 'unlistedRegimen', drug, form, intervalDays }];
 }
 
+/** Compares the amount with `lastDose` if that is of the same drug and form, else with `plan`. */
+export function getPlanChangeWarnings(
+  prescription: Prescription,
+  plan: Prescription,
+  lastDose: Dose | undefined,
+): DoseWarning[] {
+  const previous = lastDose && hasSameDrugAndForm(lastDose, prescription) ? lastDose : plan;
+  const warnings = getStrengthWarnings(prescription, previous);
+  if (isSameRegimen(prescription, plan)) return warnings;
+  return [...warnings, ...getRegimenWarnings(prescription, prescription.intervalDays)];
+}
+
 interface TimingContext {
   otherDoses: Dose[];
   intervalDays: IntervalDays;
@@ -71,7 +84,7 @@ export function getTimingWarnings(
     nearestMinutes !== undefined &&
     Math.abs(nearestMinutes) < (intervalDays * minutesInDay) / 2
   ) {
-    return [{ kind: 'repeated', minutesAfterOtherDose: nearestMinutes }];
+    return [{ kind: 'repeated', takenAt: dose.takenAt, minutesAfterOtherDose: nearestMinutes }];
   }
 
   const isLatest = offsetsMinutes.every((offsetMinutes) => offsetMinutes > 0);

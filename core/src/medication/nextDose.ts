@@ -1,29 +1,43 @@
 import { addCalendarDays, countDaysBetween, type CalendarDate } from '../calendar/calendarDate';
-import type { Dose, DoseSchedule, IntervalDays } from '../records/medication';
+import type { Dose, DoseSchedule, IntervalDays, MedicationPlan } from '../records/medication';
+import { hasSameDrugAndForm } from './products';
 
-/** A dose that is more days late than this is logged through the form, not in one tap. */
-export const MAX_ONE_TAP_DAYS_LATE = 3;
+const MAX_ONE_TAP_DAYS_LATE = 3;
 
-/** Returns `schedule.nextDoseDate` until a dose is taken after it was set, or on or after that date. */
-function getMovedDate(schedule: DoseSchedule, lastDose: Dose | undefined): CalendarDate | null {
-  const { nextDoseDate, nextDoseDateSetAt } = schedule;
+/**
+ * Returns `schedule.nextDoseDate` until a dose is taken on or after it, or a dose of `plan` is taken
+ * after it was set. A last dose of the previous medicine does not bring a new one forward.
+ */
+function getChosenDate(
+  { nextDoseDate, nextDoseDateSetAt }: DoseSchedule,
+  plan: MedicationPlan,
+  lastDose: Dose | undefined,
+): CalendarDate | null {
   if (!nextDoseDate || !lastDose) return nextDoseDate;
   if (lastDose.date >= nextDoseDate) return null;
-  if (nextDoseDateSetAt && Date.parse(lastDose.takenAt) > Date.parse(nextDoseDateSetAt))
-    return null;
-  return nextDoseDate;
+  if (!nextDoseDateSetAt || !hasSameDrugAndForm(lastDose, plan)) return nextDoseDate;
+  return Date.parse(lastDose.takenAt) > Date.parse(nextDoseDateSetAt) ? null : nextDoseDate;
 }
 
 /** Returns null while `schedule` is paused, or if there is neither a `lastDose` nor a chosen date. */
 export function getNextDoseDate(
   lastDose: Dose | undefined,
-  intervalDays: IntervalDays,
+  plan: MedicationPlan,
   schedule: DoseSchedule | undefined,
 ): CalendarDate | null {
   if (schedule?.isPaused) return null;
-  const movedDate = schedule && getMovedDate(schedule, lastDose);
-  if (movedDate) return movedDate;
-  return lastDose ? addCalendarDays(lastDose.date, intervalDays) : null;
+  const chosenDate = schedule && getChosenDate(schedule, plan, lastDose);
+  if (chosenDate) return chosenDate;
+  return lastDose ? addCalendarDays(lastDose.date, plan.intervalDays) : null;
+}
+
+export function isDoseDue(nextDoseDate: CalendarDate | null, today: CalendarDate): boolean {
+  return nextDoseDate !== null && nextDoseDate <= today;
+}
+
+/** A missed dose is logged through the form, not in one tap. */
+export function isDoseMissed(nextDoseDate: CalendarDate | null, today: CalendarDate): boolean {
+  return nextDoseDate !== null && countDaysBetween(nextDoseDate, today) > MAX_ONE_TAP_DAYS_LATE;
 }
 
 /** Returns whether `date` is `nextDoseDate` or a whole number of intervals after it. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { buildRangeSchema, calendarDateSchema, instantSchema, nameSchema } from './fields';
-import { DOSE_MG_RANGE } from './limits';
+import { DOSE_MG_RANGE, type NumberRange } from './limits';
 
 const DRUGS = ['semaglutide', 'tirzepatide', 'liraglutide', 'dulaglutide', 'orforglipron'] as const;
 export type Drug = (typeof DRUGS)[number];
@@ -25,6 +25,8 @@ export const medicationPlanSchema = medicationSchema.extend({
   intervalDays: z.literal([1, 7]),
   /** The dose reported in onboarding, which has no dose record. Null on every other plan. */
   lastDoseAt: instantSchema.nullable(),
+  /** The time zone in which `lastDoseAt` was entered, so that travel does not change its date. */
+  lastDoseTimeZone: nameSchema.optional(),
   activeFrom: calendarDateSchema,
 });
 export type MedicationPlan = z.infer<typeof medicationPlanSchema>;
@@ -45,8 +47,10 @@ export const doseScheduleSchema = z.object({
 });
 export type DoseSchedule = z.infer<typeof doseScheduleSchema>;
 
+export const SUPPLY_DOSE_COUNT_RANGE: NumberRange = { min: 0, max: 1000 };
+
 export const supplySchema = z.object({
-  doseCount: z.int().min(0).max(1000),
+  doseCount: buildRangeSchema(SUPPLY_DOSE_COUNT_RANGE).int(),
   countedAt: instantSchema,
   discardDate: calendarDateSchema.nullable(),
 });

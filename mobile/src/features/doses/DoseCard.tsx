@@ -1,5 +1,5 @@
 import { isEntitled } from '@weektide/core/account/entitlement';
-import { getMedicationName } from '@weektide/core/medication/products';
+import { isDoseDue } from '@weektide/core/medication/nextDose';
 import { getSuggestedSite, SITE_NAMES } from '@weektide/core/medication/sites';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -16,26 +16,28 @@ import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useDosing, type Dosing } from '@/services/records/useDosing';
 import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
 import { getCountdownText } from './countdownText';
+import { formatMedication } from './doseText';
+import { LoggedDoseRow } from './LoggedDoseRow';
+import { SupplyBanner } from './SupplyBanner';
 import { useLogDueDose } from './useLogDueDose';
 
 function DoseCountdown({ dosing }: { dosing: Dosing }): ReactElement {
-  const { formatDose } = useFormatter();
-  const { plan, recentDoses } = dosing;
-  const siteText =
-    plan.form === 'injection' ? ` · ${SITE_NAMES[getSuggestedSite(recentDoses)]} next` : '';
+  const { plan, recentDoses, nextDoseDate } = dosing;
+  const hasNextSite = plan.form === 'injection' && nextDoseDate !== null;
+  const siteText = hasNextSite ? ` · ${SITE_NAMES[getSuggestedSite(recentDoses)]} next` : '';
   return (
     <View style={styles.titles}>
       <AppText role="heading" variant="title">
         {getCountdownText(dosing, useToday())}
       </AppText>
-      <Caption>{`${getMedicationName(plan)} ${formatDose(plan.doseMg)}${siteText}`}</Caption>
+      <Caption>{formatMedication(plan, useFormatter()) + siteText}</Caption>
     </View>
   );
 }
 
 /** An expired user cannot log, so the app cannot know whether a dose is late. */
 function LastLoggedDose({ dosing: { lastDose } }: { dosing: Dosing }): ReactElement {
-  const { formatDose, formatRelativeDate } = useFormatter();
+  const formatter = useFormatter();
   const today = useToday();
   return (
     <View style={styles.titles}>
@@ -43,44 +45,61 @@ function LastLoggedDose({ dosing: { lastDose } }: { dosing: Dosing }): ReactElem
         {lastDose ? 'Last logged dose' : 'No doses yet'}
       </AppText>
       {lastDose && (
-        <Caption>{`${getMedicationName(lastDose)} ${formatDose(lastDose.doseMg)} · ${formatRelativeDate(lastDose.date, today)}`}</Caption>
+        <Caption>{`${formatMedication(lastDose, formatter)} · ${formatter.formatRelativeDate(lastDose.date, today)}`}</Caption>
       )}
     </View>
+  );
+}
+
+function DoseButtons({ dosing: { nextDoseDate, isPaused } }: { dosing: Dosing }): ReactElement {
+  const today = useToday();
+  const entitlement = useEntitlement();
+  const logDueDose = useLogDueDose();
+
+  if (nextDoseDate === null && isEntitled(entitlement)) {
+    return (
+      <Button
+        label={isPaused ? 'Resume' : 'Choose a date'}
+        variant="tonal"
+        onPress={() => router.navigate('/medication/schedule')}
+      />
+    );
+  }
+  return (
+    <Row isWrapping>
+      <Button
+        label="Details"
+        accessibilityLabel="Dose details"
+        variant="tonal"
+        onPress={() => router.navigate('/log/dose')}
+        style={styles.details}
+      />
+      <Button
+        label="Log dose"
+        isDisabled={isEntitled(entitlement) && !isDoseDue(nextDoseDate, today)}
+        onPress={logDueDose}
+        style={styles.log}
+      />
+    </Row>
   );
 }
 
 export function DoseCard(): ReactElement {
   const today = useToday();
   const dosing = useDosing();
-  const entitlement = useEntitlement();
-  const logDueDose = useLogDueDose();
-  const isDue = dosing.nextDoseDate !== null && dosing.nextDoseDate <= today;
+  const isExpired = useEntitlement() === 'expired';
+  const [lastEntry] = dosing.recentEntries;
+  const isLoggedToday = lastEntry?.dose.date === today;
 
   return (
     <Card>
       <Row style={styles.summary}>
         <IconTile icon={DOSE_FORM_ICONS[dosing.plan.form]} />
-        {entitlement === 'expired' ? (
-          <LastLoggedDose dosing={dosing} />
-        ) : (
-          <DoseCountdown dosing={dosing} />
-        )}
+        {isExpired ? <LastLoggedDose dosing={dosing} /> : <DoseCountdown dosing={dosing} />}
       </Row>
-      <Row isWrapping>
-        <Button
-          label="Details"
-          accessibilityLabel="Dose details"
-          variant="tonal"
-          onPress={() => router.navigate('/log/dose')}
-          style={styles.details}
-        />
-        <Button
-          label="Log dose"
-          isDisabled={isEntitled(entitlement) && !isDue}
-          onPress={logDueDose}
-          style={styles.log}
-        />
-      </Row>
+      {isLoggedToday && <LoggedDoseRow entry={lastEntry} />}
+      {(!isLoggedToday || dosing.isPaused) && <DoseButtons dosing={dosing} />}
+      {!isExpired && !dosing.isPaused && <SupplyBanner intervalDays={dosing.plan.intervalDays} />}
     </Card>
   );
 }

@@ -1,78 +1,100 @@
-import { getMedicationName, getRegimenName } from '@weektide/core/medication/products';
+import { isDoseMissed } from '@weektide/core/medication/nextDose';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
-import { Caption } from '@/design/components/Caption';
 import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
+import { Divider } from '@/design/components/Divider';
 import { FieldError } from '@/design/components/FieldError';
 import { IconButton } from '@/design/components/IconButton';
 import { Row } from '@/design/components/Row';
 import { Screen } from '@/design/components/Screen';
-import { useSelectedDate, useToday } from '@/services/calendar/calendarContext';
+import { SwitchRow } from '@/design/components/SwitchRow';
+import { useFormatter, useSelectedDate, useToday } from '@/services/calendar/calendarContext';
 import { useDosing } from '@/services/records/useDosing';
 import { DateChip, TimeChip } from '../shared/DateChip';
-import { DoseAmountField } from './DoseAmountField';
-import { isDoseMissed } from './plannedDose';
+import type { DraftProps } from '../shared/useDraft';
+import type { DoseDraft } from './doseDraft';
+import { formatMedication } from './doseText';
+import { MedicineCard } from './MedicineCard';
+import { RegimenStep } from './RegimenStep';
 import { SiteCard } from './SiteCard';
 import { useDoseForm } from './useDoseForm';
 
-/** `id` edits that dose. A new dose is on the date that Today shows, unless `date` is today's. */
+function TakenAtCard({ draft, errors, onChange }: DraftProps<DoseDraft>): ReactElement {
+  const today = useToday();
+  return (
+    <Card>
+      <CardHeader title="Taken">
+        <Row isWrapping>
+          <DateChip
+            label="Date"
+            value={draft.date}
+            maxDate={today}
+            onChange={(date) => onChange({ date })}
+          />
+          <TimeChip label="Time" value={draft.time} onChange={(time) => onChange({ time })} />
+        </Row>
+      </CardHeader>
+      <FieldError message={errors.time} />
+    </Card>
+  );
+}
+
+/** `id` edits that dose. A new dose is on the date that Today shows, unless `date` is "today". */
 export function DoseScreen(): ReactElement {
-  const { id, date } = useLocalSearchParams<{ id?: string; date?: string }>();
+  const { id, date } = useLocalSearchParams();
   const today = useToday();
   const selectedDate = useSelectedDate();
-  const dosing = useDosing();
-  const { draft, errors, onChange, medication, isExisting, saveDose, deleteDose } = useDoseForm(
-    id,
-    date === today ? today : selectedDate,
-  );
+  const formatter = useFormatter();
+  const { nextDoseDate, recentDoses } = useDosing();
+  const form = useDoseForm(id?.toString(), date === 'today' ? today : selectedDate);
+  const { draft, onChange, isExisting, offeredDose } = form;
+  const [isChoosingMedicine, setIsChoosingMedicine] = useState(false);
 
+  if (isChoosingMedicine) {
+    return (
+      <RegimenStep
+        initialRegimen={draft.regimen}
+        onChange={onChange}
+        onClose={() => setIsChoosingMedicine(false)}
+      />
+    );
+  }
   return (
     <Screen
       title={isExisting ? 'Edit dose' : 'Log dose'}
       exit="close"
       headerAction={
         isExisting && (
-          <IconButton icon={Trash} label="Delete dose" color="danger" onPress={deleteDose} />
+          <IconButton icon={Trash} label="Delete dose" color="danger" onPress={form.deleteDose} />
         )
       }
-      footer={<Button label="Save dose" onPress={saveDose} />}
+      footer={<Button label="Save dose" onPress={form.saveDose} />}
     >
-      {!isExisting && isDoseMissed(dosing, today) && (
+      {!isExisting && isDoseMissed(nextDoseDate, today) && (
         <Banner message="Missed-dose rules differ by medicine, so check the leaflet or ask your prescriber." />
       )}
-      <Card>
-        <CardHeader title={getMedicationName(medication)}>
-          {!isExisting && <Caption>{getRegimenName(medication)}</Caption>}
-        </CardHeader>
-        <DoseAmountField
-          productId={medication.productId}
-          text={draft.doseText}
-          error={errors.doseText}
-          onChangeText={(doseText) => onChange({ doseText })}
-        />
-      </Card>
-      <Card>
-        <CardHeader title="Taken">
-          <Row isWrapping>
-            <DateChip
-              label="Date"
-              value={draft.date}
-              maxDate={today}
-              onChange={(newDate) => onChange({ date: newDate })}
+      <MedicineCard {...form} onChooseMedicine={() => setIsChoosingMedicine(true)}>
+        {offeredDose && (
+          <>
+            <Divider />
+            <SwitchRow
+              title="Use for my next doses too"
+              subtitle={`New plan: ${formatMedication(offeredDose, formatter)}`}
+              value={draft.shouldUpdatePlan}
+              onChange={(shouldUpdatePlan) => onChange({ shouldUpdatePlan })}
             />
-            <TimeChip label="Time" value={draft.time} onChange={(time) => onChange({ time })} />
-          </Row>
-        </CardHeader>
-        <FieldError message={errors.time} />
-      </Card>
-      {medication.form === 'injection' && (
+          </>
+        )}
+      </MedicineCard>
+      <TakenAtCard {...form} />
+      {draft.regimen.form === 'injection' && (
         <SiteCard
           site={draft.site}
-          recentDoses={isExisting ? undefined : dosing.recentDoses}
+          recentDoses={isExisting ? undefined : recentDoses}
           onChange={(site) => onChange({ site })}
         />
       )}

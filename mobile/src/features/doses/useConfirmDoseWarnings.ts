@@ -2,20 +2,35 @@ import type { Formatter } from '@weektide/core/format/formatter';
 import { formatDuration } from '@weektide/core/format/phrases';
 import type { DoseWarning } from '@weektide/core/medication/doseWarnings';
 import { getRegimenName } from '@weektide/core/medication/products';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import { useServices } from '@/services/services';
 
+/** A dose this recent is being logged as it is taken, not backdated. */
+const MAX_CURRENT_DOSE_AGE_MINUTES = 5;
+
+function describeRepeatedDose(
+  { takenAt, minutesAfterOtherDose }: Extract<DoseWarning, { kind: 'repeated' }>,
+  now: Date,
+): string {
+  const duration = formatDuration(Math.abs(minutesAfterOtherDose));
+  if (minutesAfterOtherDose < 0) return `Another dose is logged ${duration} after this one.`;
+  return differenceInMinutes(now, takenAt) <= MAX_CURRENT_DOSE_AGE_MINUTES
+    ? `Your last dose was logged ${duration} ago.`
+    : `Another dose is logged ${duration} before this one.`;
+}
+
 /** States the fact. No message advises. */
-function describeWarning(warning: DoseWarning, { formatDate, formatDose }: Formatter): string {
+function describeWarning(
+  warning: DoseWarning,
+  { formatDate, formatDose }: Formatter,
+  now: Date,
+): string {
   switch (warning.kind) {
     case 'early':
       return `Your next dose is due on ${formatDate(warning.dueDate, 'long')}.`;
-    case 'repeated': {
-      const duration = formatDuration(Math.abs(warning.minutesAfterOtherDose));
-      return warning.minutesAfterOtherDose >= 0
-        ? `Your last dose was logged ${duration} before this one.`
-        : `Another dose is logged ${duration} after this one.`;
-    }
+    case 'repeated':
+      return describeRepeatedDose(warning, now);
     case 'aboveHighestStrength':
       return `${formatDose(warning.doseMg)} is above the highest listed strength, ${formatDose(warning.highestMg)}. Syringe units are not mg.`;
     case 'moreThanDouble':
@@ -30,7 +45,7 @@ export function useConfirmDoseWarnings(): (
   warnings: DoseWarning[],
   onConfirmed: () => void,
 ) => void {
-  const { requestConfirmation } = useServices();
+  const { requestConfirmation, getNow } = useServices();
   const formatter = useFormatter();
 
   return (warnings, onConfirmed) => {
@@ -38,7 +53,9 @@ export function useConfirmDoseWarnings(): (
     const isRepeated = warnings.some(({ kind }) => kind === 'repeated');
     void requestConfirmation({
       title: isRepeated ? 'Did you take another dose?' : 'Is this right?',
-      message: warnings.map((warning) => describeWarning(warning, formatter)).join('\n\n'),
+      message: warnings
+        .map((warning) => describeWarning(warning, formatter, getNow()))
+        .join('\n\n'),
       confirmLabel: isRepeated ? 'Yes, log it' : "Yes, it's right",
       isDestructive: isRepeated,
     }).then((isConfirmed) => {

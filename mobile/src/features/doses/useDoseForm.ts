@@ -1,106 +1,109 @@
 import { addCalendarDays, type CalendarDate } from '@weektide/core/calendar/calendarDate';
-import { getClockTime, getInstant, type ClockTime } from '@weektide/core/calendar/timeZone';
-import { findPlanOnDate, includeOnboardingDose } from '@weektide/core/medication/doseHistory';
-import { getDoseWarnings, type DoseWarning } from '@weektide/core/medication/doseWarnings';
-import type { Dose, InjectionSite, IntervalDays } from '@weektide/core/records/medication';
-import { isSameMinute } from 'date-fns/isSameMinute';
+import { listDoseEntries } from '@weektide/core/medication/doseEntries';
+import {
+  getDoseWarnings,
+  getRegimenWarnings,
+  type DoseWarning,
+} from '@weektide/core/medication/doseWarnings';
+import {
+  buildOnboardingDoseRemoval,
+  buildPlanChanges,
+  canDoseStartPlan,
+} from '@weektide/core/medication/planChanges';
+import type { Dose } from '@weektide/core/records/medication';
+import type { RecordChange } from '@weektide/core/records/recordTypes';
 import { useState } from 'react';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { useDosing } from '@/services/records/useDosing';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
-import { formatFieldNumber, useDraft, type DraftErrors, type DraftProps } from '../shared/useDraft';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import type { DraftErrors, DraftProps } from '../shared/useDraft';
 import { useSaveAndClose } from '../shared/useSaveChanges';
-import { DOSE_AMOUNT_ERROR, parseDoseMg } from './DoseAmountField';
-import { buildPlannedDose, getDoseSavedMessage } from './plannedDose';
+import { DOSE_AMOUNT_ERROR } from './DoseAmountField';
+import type { DoseDraft } from './doseDraft';
+import { formatAmountAndSite } from './doseText';
 import { useConfirmDoseWarnings } from './useConfirmDoseWarnings';
+import { useDoseDraft } from './useDoseDraft';
 
 /** Covers the week after a dose, even of daily doses, and the doses just before it. */
 const NEARBY_DOSE_COUNT = 20;
 
-interface DoseDraft {
-  date: CalendarDate;
-  time: ClockTime;
-  doseText: string;
-  site: InjectionSite | null;
-}
-
 interface DoseForm extends DraftProps<DoseDraft> {
-  medication: Dose & { intervalDays: IntervalDays };
   isExisting: boolean;
+  /** The drafted dose, if the form offers to use its medication for the next doses too. */
+  offeredDose: Dose | null;
   saveDose: () => void;
   deleteDose: () => void;
 }
 
 /** Edits the dose `existingId`, or a new dose on `initialDate`. */
 export function useDoseForm(existingId: string | undefined, initialDate: CalendarDate): DoseForm {
-  const { getNow, createId } = useServices();
+  const { getNow } = useServices();
   const { records } = useSession().database;
-  const { timeZone, decimalSeparator } = useLocale();
+  const { timeZone } = useLocale();
   const formatter = useFormatter();
-  const dosing = useDosing();
+  const { plan, plans, recentEntries, nextDoseDate } = useDosing();
   const confirmWarnings = useConfirmDoseWarnings();
   const saveAndClose = useSaveAndClose();
-
-  const [id] = useState(() => existingId ?? createId());
-  const [existing] = useState(() => records.getById('dose', id));
-  const [initialDosing] = useState(dosing);
-  const [initialTime] = useState(() =>
-    getClockTime(existing?.takenAt ?? getNow(), existing?.timeZone ?? timeZone),
-  );
-  const [edits, onChange] = useDraft<Partial<DoseDraft>>(() => ({}));
+  const { id, existing, draft, edits, dose, onChange } = useDoseDraft(existingId, initialDate);
   const [errors, setErrors] = useState<DraftErrors<DoseDraft>>({});
+  useDiscardGuard(Object.keys(edits).length > 0, edits);
 
-  // A field that the user has not edited follows the plan in force on the chosen date.
-  const { date = existing?.date ?? initialDate, time = initialTime } = edits;
-  const base =
-    existing ?? buildPlannedDose(initialDosing, getInstant(date, time, timeZone), timeZone);
-  const { doseText = formatFieldNumber(base.doseMg, decimalSeparator), site = base.site } = edits;
-  const { intervalDays } = findPlanOnDate(dosing.plans, date) ?? dosing.plan;
+  const lastOtherDose = recentEntries.find((entry) => entry.id !== id)?.dose;
+  const isPlanOffered =
+    dose !== null && edits.doseText !== undefined && canDoseStartPlan(dose, plan, lastOtherDose);
+  const onboardingChanges = existing?.isFromOnboarding ? buildOnboardingDoseRemoval(plans) : [];
 
-  /** The picker has no seconds. Keeping them orders this dose after events earlier in its minute. */
-  function getTakenAt(): Date {
-    const pickedAt = getInstant(date, time, base.timeZone);
-    const exactAt = existing ? new Date(existing.takenAt) : getNow();
-    return isSameMinute(pickedAt, exactAt) ? exactAt : pickedAt;
-  }
-
-  function listWarnings(dose: Dose): DoseWarning[] {
-    if (existing?.takenAt === dose.takenAt && existing.doseMg === dose.doseMg) return [];
-    const loggedDoses = records
-      .listLatest('dose', NEARBY_DOSE_COUNT, addCalendarDays(date, 7))
-      .filter((record) => record.id !== id)
-      .map(({ payload }) => payload);
-    const otherDoses = includeOnboardingDose(loggedDoses, dosing.plans, timeZone);
-    return getDoseWarnings(dose, {
-      otherDoses,
-      intervalDays,
-      nextDoseDate: existing ? null : dosing.nextDoseDate,
+  function listWarnings(newDose: Dose): DoseWarning[] {
+    const { takenAt, doseMg, date } = newDose;
+    if (existing?.dose.takenAt === takenAt && existing.dose.doseMg === doseMg && !edits.regimen) {
+      return [];
+    }
+    const nearbyRecords = records.listLatest('dose', NEARBY_DOSE_COUNT, addCalendarDays(date, 7));
+    return getDoseWarnings(newDose, {
+      otherDoses: listDoseEntries(nearbyRecords, plans, timeZone)
+        .filter((entry) => entry.id !== id)
+        .map((entry) => entry.dose),
+      intervalDays: draft.regimen.intervalDays,
+      nextDoseDate: existing ? null : nextDoseDate,
     });
   }
 
-  function saveDose(): void {
-    const doseMg = parseDoseMg(doseText);
-    const takenAt = getTakenAt();
-    if (doseMg === null) return setErrors({ doseText: DOSE_AMOUNT_ERROR });
-    if (takenAt > getNow())
-      return setErrors({ time: 'That time is in the future. Choose when you took it.' });
-    setErrors({});
+  function listPlanChanges({ doseMg, date }: Dose): RecordChange[] {
+    // The saved dose supersedes an onboarding dose on its date.
+    const entries = recentEntries.filter((entry) => entry.dose.date !== date);
+    return buildPlanChanges({ ...draft.regimen, doseMg }, date, plan, entries);
+  }
 
-    const dose = { ...base, doseMg, site, date, takenAt: takenAt.toISOString() };
-    const message = existing ? 'Dose updated' : getDoseSavedMessage(dose, formatter);
-    confirmWarnings(listWarnings(dose), () =>
-      saveAndClose([{ type: 'dose', id, payload: dose }], message),
-    );
+  function saveDose(): void {
+    if (!dose) return setErrors({ doseText: DOSE_AMOUNT_ERROR });
+    if (new Date(dose.takenAt) > getNow()) {
+      return setErrors({ time: 'That time is in the future. Choose when you took it.' });
+    }
+    const isPlanChanging = isPlanOffered && draft.shouldUpdatePlan;
+    const changes: RecordChange[] = [
+      ...onboardingChanges,
+      ...(isPlanChanging ? listPlanChanges(dose) : []),
+      { type: 'dose', id, payload: dose },
+    ];
+    const warnings = listWarnings(dose);
+    if (isPlanChanging) warnings.push(...getRegimenWarnings(dose, draft.regimen.intervalDays));
+    const message = existing ? 'Dose updated' : `Logged ${formatAmountAndSite(dose, formatter)}`;
+    confirmWarnings(warnings, () => saveAndClose(changes, message));
   }
 
   return {
-    draft: { date, time, doseText, site },
+    draft,
     errors,
-    onChange,
-    medication: { ...base, intervalDays },
+    onChange(fields) {
+      setErrors({});
+      onChange(fields);
+    },
     isExisting: existing !== undefined,
+    offeredDose: isPlanOffered ? dose : null,
     saveDose,
-    deleteDose: () => saveAndClose([{ type: 'dose', id, payload: null }], 'Dose deleted'),
+    deleteDose: () =>
+      saveAndClose([...onboardingChanges, { type: 'dose', id, payload: null }], 'Dose deleted'),
   };
 }

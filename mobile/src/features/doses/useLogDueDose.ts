@@ -1,12 +1,14 @@
 import { getTimingWarnings } from '@weektide/core/medication/doseWarnings';
-import { router } from 'expo-router';
+import { isDoseDue, isDoseMissed } from '@weektide/core/medication/nextDose';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { readDosing } from '@/services/records/useDosing';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
 import { useLoggingGate } from '../shared/loggingGate';
 import { useSaveChanges } from '../shared/useSaveChanges';
-import { buildPlannedDose, getDoseSavedMessage, isDoseMissed } from './plannedDose';
+import { openDoseFormForToday } from './doseRoutes';
+import { formatAmountAndSite } from './doseText';
+import { buildPlannedDose } from './plannedDose';
 import { useConfirmDoseWarnings } from './useConfirmDoseWarnings';
 
 /** The returned function logs the planned dose at the current time, whichever date Today shows. */
@@ -25,17 +27,19 @@ export function useLogDueDose(): () => void {
     const dosing = readDosing(records, timeZone);
     const { plan, recentDoses, nextDoseDate } = dosing;
     const dose = buildPlannedDose(dosing, getNow(), timeZone);
-    if (nextDoseDate === null || dose.date < nextDoseDate) return;
-    if (isDoseMissed(dosing, dose.date)) return router.navigate(`/log/dose?date=${dose.date}`);
+    if (!isDoseDue(nextDoseDate, dose.date)) return;
+    if (isDoseMissed(nextDoseDate, dose.date)) return openDoseFormForToday();
 
-    const id = createId();
     const warnings = getTimingWarnings(dose, {
       otherDoses: recentDoses,
       intervalDays: plan.intervalDays,
       nextDoseDate,
     });
-    confirmWarnings(warnings, () =>
-      saveChanges([{ type: 'dose', id, payload: dose }], getDoseSavedMessage(dose, formatter)),
-    );
+    confirmWarnings(warnings, () => {
+      // A double tap opens two dialogs, and a sync can deliver the dose while one is open.
+      if (!isDoseDue(readDosing(records, timeZone).nextDoseDate, dose.date)) return;
+      const message = `Logged ${formatAmountAndSite(dose, formatter)}`;
+      saveChanges([{ type: 'dose', id: createId(), payload: dose }], message);
+    });
   };
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
-import { findLatestDose, includeOnboardingDose } from '@weektide/core/medication/doseHistory';
+import { listDoseEntries, type DoseEntry } from '@weektide/core/medication/doseEntries';
 import { getNextDoseDate } from '@weektide/core/medication/nextDose';
 import type { Dose, MedicationPlan } from '@weektide/core/records/medication';
 import { useCallback } from 'react';
@@ -11,17 +11,19 @@ import { useRecordQuery } from './useRecords';
 /** Five rotations of the six sites. A site absent from this many doses counts as unused. */
 const RECENT_DOSE_COUNT = 30;
 
-export const DOSING_TYPES = ['dose', 'medicationPlan', 'doseSchedule'] as const;
+const DOSING_TYPES = ['dose', 'medicationPlan', 'doseSchedule'] as const;
 
 export interface Dosing {
   /** The latest plan. */
   plan: MedicationPlan;
   /** Oldest first. */
   plans: MedicationPlan[];
-  /** Unordered. Includes the dose reported in onboarding. */
+  /** Newest first. Includes the dose reported in onboarding. */
+  recentEntries: DoseEntry[];
+  /** The doses of `recentEntries`. */
   recentDoses: Dose[];
   lastDose: Dose | undefined;
-  /** Null while paused. */
+  /** Null while paused, or if there is neither a dose nor a chosen date. */
   nextDoseDate: CalendarDate | null;
   isPaused: boolean;
 }
@@ -29,17 +31,18 @@ export interface Dosing {
 export function readDosing(records: RecordReader, timeZone: string): Dosing {
   const plans = records.listAll('medicationPlan').map(({ payload }) => payload);
   const plan = requirePlanRecord(plans.at(-1), 'medicationPlan');
-  const loggedDoses = records.listLatest('dose', RECENT_DOSE_COUNT).map(({ payload }) => payload);
-  const recentDoses = includeOnboardingDose(loggedDoses, plans, timeZone);
-  const lastDose = findLatestDose(recentDoses);
+  const recentRecords = records.listLatest('dose', RECENT_DOSE_COUNT);
+  const recentEntries = listDoseEntries(recentRecords, plans, timeZone);
+  const recentDoses = recentEntries.map(({ dose }) => dose);
+  const [lastDose] = recentDoses;
   const schedule = records.getById('doseSchedule', 'doseSchedule');
-  const nextDoseDate = getNextDoseDate(lastDose, plan.intervalDays, schedule);
   return {
     plan,
     plans,
+    recentEntries,
     recentDoses,
     lastDose,
-    nextDoseDate,
+    nextDoseDate: getNextDoseDate(lastDose, plan, schedule),
     isPaused: schedule?.isPaused ?? false,
   };
 }
