@@ -1,0 +1,1 @@
+export { PlanChangeScreen as default } from '@/features/medication/PlanChangeScreen';
