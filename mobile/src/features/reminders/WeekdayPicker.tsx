@@ -1,0 +1,84 @@
+import { getWeekday, getWeekRange, listDates } from '@weektide/core/calendar/calendarDate';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/design/components/AppText';
+import { Touchable } from '@/design/components/Touchable';
+import { useTheme } from '@/design/theme';
+import { FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '@/design/tokens';
+import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarContext';
+
+interface WeekdayPickerProps {
+  /** Names the reminder for screen readers. */
+  title: string;
+  /** 0 is Sunday. */
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+}
+
+export function WeekdayPicker({ title, weekdays, onChange }: WeekdayPickerProps): ReactElement {
+  const { colors } = useTheme();
+  const { formatDate } = useFormatter();
+  const { firstWeekday } = useLocale();
+  const today = useToday();
+  const days = useMemo(
+    () =>
+      listDates(getWeekRange(today, firstWeekday)).map((date) => ({
+        weekday: getWeekday(date),
+        name: formatDate(date, 'weekday'),
+        initial: formatDate(date, 'weekdayInitial'),
+      })),
+    [today, firstWeekday, formatDate],
+  );
+
+  function toggleWeekday(weekday: number): void {
+    const others = weekdays.filter((other) => other !== weekday);
+    onChange(weekdays.includes(weekday) ? others : [...others, weekday].sort());
+  }
+
+  return (
+    <View style={styles.week}>
+      {days.map(({ weekday, name, initial }) => {
+        const isSelected = weekdays.includes(weekday);
+        return (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-label={`${title} on ${name}`}
+            aria-checked={isSelected}
+            onPress={() => toggleWeekday(weekday)}
+            style={styles.day}
+          >
+            <View
+              style={[
+                styles.circle,
+                { backgroundColor: isSelected ? colors.primary : colors.background },
+              ]}
+            >
+              <AppText
+                variant="captionStrong"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+              >
+                {initial}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With part of the card's padding, each target is 44 pt wide on a screen of 356 pt or more.
+  week: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  day: { flex: 1, minWidth: 0, alignItems: 'center' },
+  circle: {
+    width: '88%',
+    maxWidth: 40,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});
