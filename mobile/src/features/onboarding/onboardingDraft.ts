@@ -6,6 +6,7 @@ import {
   type ClockTime,
 } from '@weektide/core/calendar/timeZone';
 import type { Formatter } from '@weektide/core/format/formatter';
+import { buildScheduleChange } from '@weektide/core/medication/planChanges';
 import { calculateTargets } from '@weektide/core/plan/targets';
 import type { MedicationPlan } from '@weektide/core/records/medication';
 import type { Preferences, WaterUnit } from '@weektide/core/records/profile';
@@ -80,7 +81,12 @@ export function parseOnboardingDraft(
   if (!medication || !result || Object.keys(errors).length > 0) return { errors, answers: null };
 
   const plan = hasStarted
-    ? { ...medication, lastDoseAt: lastDoseAt.toISOString(), activeFrom: lastDoseDate }
+    ? {
+        ...medication,
+        lastDoseAt: lastDoseAt.toISOString(),
+        lastDoseTimeZone: timeZone,
+        activeFrom: lastDoseDate,
+      }
     : { ...medication, lastDoseAt: null, activeFrom: today };
   const firstDoseDate = hasStarted ? null : draft.firstDoseDate;
   return {
@@ -103,12 +109,5 @@ export function buildOnboardingChanges(
     { type: 'targets', id: today, payload: { ...targets, computedAt: now.toISOString() } },
     { type: 'weight', id: today, payload: { date: today, kg: currentWeightKg } },
   ];
-  if (!firstDoseDate) return changes;
-
-  const schedule = {
-    isPaused: false,
-    nextDoseDate: firstDoseDate,
-    nextDoseDateSetAt: now.toISOString(),
-  };
-  return [...changes, { type: 'doseSchedule', id: 'doseSchedule', payload: schedule }];
+  return firstDoseDate ? [...changes, buildScheduleChange(firstDoseDate, now)] : changes;
 }
