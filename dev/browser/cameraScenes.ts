@@ -22,7 +22,7 @@ const LABEL_ROWS = [
 ];
 
 const LABEL = `
-  <g transform="translate(280 290)" font-family="Arial, sans-serif" font-size="36">
+  <g transform="translate(280 330)" font-family="Arial, sans-serif" font-size="36">
     <rect width="640" height="830" rx="12" fill="#FFFFFF"/>
     <text x="30" y="95" font-size="70" font-weight="bold">Nutrition Facts</text>
     <text x="30" y="170">Serving size 1 bar (55g)</text>
@@ -41,8 +41,8 @@ const LABEL = `
   </g>`;
 
 const BARCODE = `
-  <rect x="290" y="570" width="620" height="300" rx="16" fill="#FFFFFF"/>
-  <path d="M340 720h520" stroke="#0F172A" stroke-width="210" stroke-dasharray="6 6 6 18 12 6 18 12 6 6 24 6 6 12 12 18"/>`;
+  <rect x="290" y="620" width="620" height="300" rx="16" fill="#FFFFFF"/>
+  <path d="M340 770h520" stroke="#0F172A" stroke-width="210" stroke-dasharray="6 6 6 18 12 6 18 12 6 6 24 6 6 12 12 18"/>`;
 
 function buildSceneUri(content: string): string {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1600"><rect width="1200" height="1600" fill="#7A5C43"/>${content}</svg>`;

@@ -14,18 +14,24 @@ function normalizeName(name: string): string {
     .replace(/[\u0300-\u036f'’]/g, '');
 }
 
-/** Returns the most used first, and the newest first among equals. `library` is oldest first. */
+/** Returns the ids of the library foods in `meals`. Equally used ones keep the order of `meals`. */
+export function listMostUsedIds(meals: StoredRecord<'meal'>[]): string[] {
+  const useCounts = new Map<string, number>();
+  for (const id of meals.flatMap(({ payload }) => payload.libraryItemId ?? []))
+    useCounts.set(id, (useCounts.get(id) ?? 0) + 1);
+  return [...useCounts]
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .map(([id]) => id);
+}
+
+/** Returns the most used first, then the unused from the newest. `library` is oldest first. */
 export function rankLibrary(
   library: LibraryRecord[],
   meals: StoredRecord<'meal'>[],
 ): LibraryRecord[] {
-  const useCounts = new Map<string | null, number>();
-  const getUseCount = (id: string | null): number => useCounts.get(id) ?? 0;
-  for (const { payload } of meals)
-    useCounts.set(payload.libraryItemId, getUseCount(payload.libraryItemId) + 1);
-  return [...library]
-    .reverse()
-    .sort((first, second) => getUseCount(second.id) - getUseCount(first.id));
+  const ranks = new Map(listMostUsedIds(meals).map((id, index) => [id, index]));
+  const getRank = ({ id }: LibraryRecord): number => ranks.get(id) ?? ranks.size;
+  return [...library].reverse().sort((first, second) => getRank(first) - getRank(second));
 }
 
 /** Keeps the foods whose name contains each word of `query`, ignoring case, accents and apostrophes. */

@@ -1,25 +1,18 @@
-import { rankLibrary, USE_COUNT_MEAL_LIMIT } from '@weektide/core/nutrition/library';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/design/components/Button';
 import { Caption } from '@/design/components/Caption';
 import { Divider } from '@/design/components/Divider';
 import { ScrollRow } from '@/design/components/ScrollRow';
-import { useAllRecords, useLatestRecords } from '@/services/records/useRecords';
+import { useRecordQuery } from '@/services/records/useRecords';
 import { useGetCurrentMealSlot } from '../mealSlots/useGetCurrentMealSlot';
+import { readTopFoods } from './readTopFoods';
 import { useLogLibraryFood } from './useLogLibraryFood';
-
-const MAX_FOOD_COUNT = 6;
 
 /** The library's most used foods, each logged in one tap. */
 export function LogAgainRow(): ReactElement | null {
-  const library = useAllRecords('libraryItem');
-  const meals = useLatestRecords('meal', USE_COUNT_MEAL_LIMIT);
-  const topRecords = useMemo(
-    () => rankLibrary(library, meals).slice(0, MAX_FOOD_COUNT),
-    [library, meals],
-  );
+  const topRecords = useRecordQuery(['meal', 'libraryItem'], readTopFoods);
   const logFood = useLogLibraryFood();
   const getCurrentSlot = useGetCurrentMealSlot();
   if (topRecords.length === 0) return null;

@@ -61,3 +61,16 @@ test('a later tap on "Log again" logs a second meal', async () => {
 
   expect(phone.listPayloads('meal')).toHaveLength(2);
 });
+
+test('"Log again" shows the six most used foods that are still in the library', async () => {
+  const library = [...'ABCDEFGH'].map((name) => buildLibraryRecord(name));
+  // X was deleted from the library.
+  const meals = [...'XXXAABCDEFG'].map((libraryItemId) => buildMealRecord({ libraryItemId }));
+
+  await renderApp({ records: [...library, ...meals] });
+
+  const names = screen
+    .getAllByLabelText(/^Log . again$/)
+    .map(({ props }) => props.accessibilityLabel);
+  expect(names).toEqual([...'AGFEDC'].map((name) => `Log ${name} again`));
+});

@@ -57,7 +57,7 @@ export function CameraPanel({
   }
 
   // A screen below the top of the stack stays mounted, and must release the camera.
-  if (!permissions || !isFocused) return <ViewfinderFrame mode={mode} />;
+  if (!permissions || !isFocused) return <ViewfinderFrame />;
   if (permissions.isCameraGranted && !hasFailed) {
     return (
       <Viewfinder

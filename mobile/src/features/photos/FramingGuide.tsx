@@ -5,10 +5,13 @@ import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import type { CameraMode } from '@/services/camera/cameraServices';
 
-const GUIDES: Record<CameraMode, { instruction: string; width: ViewStyle['width'] }> = {
-  photo: { instruction: 'Fit the whole plate in the frame', width: '100%' },
-  label: { instruction: 'Fill the frame with the nutrition table', width: '84%' },
-  barcode: { instruction: 'Hold the barcode inside the frame', width: '84%' },
+const GUIDES: Record<CameraMode, { instruction: string; size: ViewStyle }> = {
+  photo: { instruction: 'Fit the whole plate in the frame', size: { width: '100%' } },
+  label: { instruction: 'Fill the frame with the nutrition table', size: { width: '84%' } },
+  barcode: {
+    instruction: 'Hold the barcode inside the frame',
+    size: { width: '90%', maxHeight: 170 },
+  },
 };
 
 /** One top-left corner, rotated into each position. */
@@ -21,7 +24,7 @@ const CORNER_STYLES: ViewStyle[] = [
 
 export function FramingGuide({ mode }: { mode: CameraMode }): ReactElement {
   const { colors } = useTheme();
-  const { instruction, width } = GUIDES[mode];
+  const { instruction, size } = GUIDES[mode];
   return (
     <View style={styles.guide}>
       <View style={[styles.instruction, { backgroundColor: colors.toast }]}>
@@ -29,10 +32,15 @@ export function FramingGuide({ mode }: { mode: CameraMode }): ReactElement {
           {instruction}
         </AppText>
       </View>
-      <View style={[styles.frame, { width }]}>
-        {CORNER_STYLES.map((cornerStyle, index) => (
-          <View key={index} style={[styles.corner, cornerStyle, { borderColor: colors.onHero }]} />
-        ))}
+      <View style={styles.frameArea}>
+        <View style={[styles.frame, size]}>
+          {CORNER_STYLES.map((cornerStyle, index) => (
+            <View
+              key={index}
+              style={[styles.corner, cornerStyle, { borderColor: colors.onHero }]}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -45,6 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.banner,
   },
+  frameArea: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   frame: { flexGrow: 1, minHeight: 88 },
   corner: {
     position: 'absolute',

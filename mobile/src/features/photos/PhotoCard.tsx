@@ -52,8 +52,8 @@ export function PhotoCard({ photo, onRemove }: PhotoCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, overflow: 'hidden' },
-  photo: { aspectRatio: 5 / 2, alignItems: 'center' },
-  expandedPhoto: { aspectRatio: 3 / 4 },
+  card: { flexGrow: 1, borderRadius: radius.card, overflow: 'hidden' },
+  photo: { flexGrow: 1, minHeight: 144, alignItems: 'center' },
+  expandedPhoto: { minHeight: 440 },
   removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

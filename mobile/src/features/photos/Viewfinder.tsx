@@ -2,35 +2,19 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Images from 'lucide-react-native/icons/images';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/design/components/IconButton';
 import { Row } from '@/design/components/Row';
 import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
-import type {
-  CameraHandle,
-  CameraMode,
-  CameraPreviewProps,
-} from '@/services/camera/cameraServices';
+import type { CameraHandle, CameraPreviewProps } from '@/services/camera/cameraServices';
 import { useServices } from '@/services/services';
 import { FramingGuide } from './FramingGuide';
 import { ShutterButton } from './ShutterButton';
 
-/** Shares of the window's height. The barcode's leaves room for the digits field. */
-const HEIGHT_FRACTIONS: Record<CameraMode, number> = { photo: 0.6, label: 0.6, barcode: 0.36 };
-
-export function ViewfinderFrame({
-  mode,
-  children,
-}: {
-  mode: CameraMode;
-  children?: ReactNode;
-}): ReactElement {
+export function ViewfinderFrame({ children }: { children?: ReactNode }): ReactElement {
   const { colors } = useTheme();
-  const minHeight = useWindowDimensions().height * HEIGHT_FRACTIONS[mode];
-  return (
-    <View style={[styles.frame, { minHeight, backgroundColor: colors.toast }]}>{children}</View>
-  );
+  return <View style={[styles.frame, { backgroundColor: colors.toast }]}>{children}</View>;
 }
 
 interface ViewfinderProps extends Pick<CameraPreviewProps, 'mode' | 'onBarcode' | 'onError'> {
@@ -50,7 +34,7 @@ export function Viewfinder({
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   return (
-    <ViewfinderFrame mode={previewProps.mode}>
+    <ViewfinderFrame>
       <CameraPreview
         ref={cameraRef}
         isTorchOn={isTorchOn}
@@ -88,7 +72,13 @@ export function Viewfinder({
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card, overflow: 'hidden' },
+  frame: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   allControls: { justifyContent: 'space-around' },
   torchOnly: { alignSelf: 'flex-end' },
 });

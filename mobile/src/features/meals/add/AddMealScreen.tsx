@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { EmptyState } from '@/design/components/EmptyState';
 import { Screen } from '@/design/components/Screen';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
+import { spacing } from '@/design/tokens';
 import { useIsOnline } from '@/services/sync/useSyncStatus';
 import { CameraPanel } from '../../photos/CameraPanel';
 import { AddMealFooter } from './AddMealFooter';
@@ -51,6 +53,7 @@ export function AddMealScreen(): ReactElement {
     <Screen
       title="Add meal"
       exit="close"
+      isScrollable={false}
       headerAction={
         <Button
           label="Library"
@@ -63,13 +66,31 @@ export function AddMealScreen(): ReactElement {
       }
       footer={!flow.isPending && <AddMealFooter flow={flow} />}
     >
-      <SegmentedControl
-        label="How to add the meal"
-        options={ADD_MEAL_TABS}
-        value={flow.tab}
-        onChange={flow.selectTab}
-      />
-      <TabContent flow={flow} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        <SegmentedControl
+          label="How to add the meal"
+          options={ADD_MEAL_TABS}
+          value={flow.tab}
+          onChange={flow.selectTab}
+        />
+        <TabContent flow={flow} />
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -spacing.lg },
+  // The content grows, so that the viewfinder takes exactly the height that is left.
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

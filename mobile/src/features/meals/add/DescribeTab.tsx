@@ -3,6 +3,7 @@ import { searchLibrary } from '@weektide/core/nutrition/library';
 import { formatNutrientSummary } from '@weektide/core/nutrition/mealText';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Banner } from '@/design/components/Banner';
 import { Caption } from '@/design/components/Caption';
 import { Card } from '@/design/components/Card';
@@ -50,7 +51,11 @@ export function DescribeTab({ flow }: { flow: AddMealFlow }): ReactElement {
           message="You're offline, so estimates and food search are off. Manual entry and your library still work."
         />
       )}
-      {photo && <PhotoCard photo={photo} onRemove={() => onChange({ photo: null })} />}
+      {photo && (
+        <View>
+          <PhotoCard photo={photo} onRemove={() => onChange({ photo: null })} />
+        </View>
+      )}
       <Card>
         <TextField
           label="What did you eat?"

@@ -1,13 +1,10 @@
-import { setMealItems } from '@weektide/core/nutrition/mealAmounts';
-import { getNameAfterItemChange, type EditableItem } from '@weektide/core/nutrition/mealItems';
+import type { EditableItem } from '@weektide/core/nutrition/mealItems';
 import { formatItemAmount } from '@weektide/core/nutrition/mealText';
-import { MAX_MEAL_ITEM_COUNT } from '@weektide/core/records/limits';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
@@ -16,46 +13,23 @@ import { useFormatter } from '@/services/calendar/calendarContext';
 import { FoodRow } from '../FoodRow';
 import { FoodPicker } from '../search/FoodPicker';
 import { ItemEditor } from './ItemEditor';
-import type { MealDraft } from './mealDraft';
+import { canAddItem, replaceItem, type MealDraftProps } from './mealDraft';
 
-/** The picked food replaces the item at `index`, or is appended if there is none. */
-interface PickerTarget {
-  index: number;
-  unmatchedPart?: string;
-}
-
-interface ItemsCardProps {
-  draft: MealDraft;
-  isEstimate: boolean;
-  onChange: (fields: Partial<MealDraft>) => void;
-}
-
-export function ItemsCard({ draft, isEstimate, onChange }: ItemsCardProps): ReactElement {
+export function ItemsCard({
+  draft,
+  isEstimate,
+  onChange,
+}: MealDraftProps & { isEstimate: boolean }): ReactElement {
   const formatter = useFormatter();
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
+  const [editorIndex, setEditorIndex] = useState<number | null>(null);
+  const [pickerIndex, setPickerIndex] = useState<number | null>(null);
   const { items, portionMultiplier } = draft.amounts;
-  const canAddItem = items.length < MAX_MEAL_ITEM_COUNT;
   const hint = portionMultiplier === 1 ? 'Tap a food to change it.' : 'Amounts are for 1×.';
 
-  function replaceItem(index: number, replacements: EditableItem[]): void {
-    const newItems = [...items.slice(0, index), ...replacements, ...items.slice(index + 1)];
-    onChange({
-      amounts: setMealItems(draft.amounts, newItems),
-      name: getNameAfterItemChange(draft.name, items, newItems),
-    });
-  }
-
-  function removeItem(index: number): void {
-    setOpenIndex(null);
-    replaceItem(index, []);
-  }
-
-  function placePickedItem({ index, unmatchedPart }: PickerTarget, item: EditableItem): void {
-    setOpenIndex(null);
-    setPickerTarget(null);
-    replaceItem(index, [item]);
-    onChange({ unmatchedParts: draft.unmatchedParts.filter((part) => part !== unmatchedPart) });
+  function replaceItemAndClose(index: number, item: EditableItem | null): void {
+    setEditorIndex(null);
+    setPickerIndex(null);
+    onChange(replaceItem(draft, index, item));
   }
 
   return (
@@ -66,36 +40,21 @@ export function ItemsCard({ draft, isEstimate, onChange }: ItemsCardProps): Reac
           subtitle={isEstimate ? `An estimate. ${hint}` : hint}
         />
       )}
-      {draft.unmatchedParts.map((unmatchedPart) => (
-        <Banner
-          key={unmatchedPart}
-          tone="warning"
-          message={`We couldn't match “${unmatchedPart}”, so it isn't in the totals.`}
-          action={
-            canAddItem
-              ? {
-                  label: 'Search for it',
-                  onPress: () => setPickerTarget({ index: items.length, unmatchedPart }),
-                }
-              : undefined
-          }
-        />
-      ))}
       {items.map((item, index) => (
         <Fragment key={index}>
           <FoodRow
             title={item.name}
             subtitle={formatItemAmount(item, formatter)}
             kcal={item.kcal}
-            trailingIcon={index === openIndex ? ChevronUp : ChevronDown}
-            onPress={() => setOpenIndex(index === openIndex ? null : index)}
+            trailingIcon={index === editorIndex ? ChevronUp : ChevronDown}
+            onPress={() => setEditorIndex(index === editorIndex ? null : index)}
           />
-          {index === openIndex && (
+          {index === editorIndex && (
             <ItemEditor
               item={item}
-              onResize={(resizedItem) => replaceItem(index, [resizedItem])}
-              onSwap={() => setPickerTarget({ index })}
-              onRemove={() => removeItem(index)}
+              onResize={(resizedItem) => onChange(replaceItem(draft, index, resizedItem))}
+              onSwap={() => setPickerIndex(index)}
+              onRemove={() => replaceItemAndClose(index, null)}
             />
           )}
         </Fragment>
@@ -104,16 +63,15 @@ export function ItemsCard({ draft, isEstimate, onChange }: ItemsCardProps): Reac
         label="Add a food"
         icon={Plus}
         variant="text"
-        isDisabled={!canAddItem}
-        onPress={() => setPickerTarget({ index: items.length })}
+        isDisabled={!canAddItem(draft)}
+        onPress={() => setPickerIndex(items.length)}
         style={styles.addButton}
       />
-      {pickerTarget && (
+      {pickerIndex !== null && (
         <FoodPicker
-          title={pickerTarget.index < items.length ? 'Swap food' : 'Add a food'}
-          initialQuery={pickerTarget.unmatchedPart}
-          onSelect={(item) => placePickedItem(pickerTarget, item)}
-          onClose={() => setPickerTarget(null)}
+          title={pickerIndex < items.length ? 'Swap food' : 'Add a food'}
+          onSelect={(item) => replaceItemAndClose(pickerIndex, item)}
+          onClose={() => setPickerIndex(null)}
         />
       )}
     </Card>

@@ -3,23 +3,29 @@ import { setPortionMultiplier, type MealAmounts } from '@weektide/core/nutrition
 import { findLargerPortion, findSmallerPortion } from '@weektide/core/nutrition/portions';
 import { parseDecimal, roundToDecimals } from '@weektide/core/units/decimal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { CardHeader } from '@/design/components/CardHeader';
+import { Row } from '@/design/components/Row';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { formatFieldNumber } from '../../shared/useDraft';
 import type { MealPrefill } from '../mealRoutes';
 import { Stepper } from './Stepper';
 
+/** At the default text size. The stepper wraps below the title if less than this remains. */
+const MIN_TITLE_WIDTH = 80;
+
 /** Says what a portion of 1 is, if the source of the values does. */
 function describeBasis(
   { estimate, libraryItemId }: MealPrefill,
+  portionMultiplier: number,
   { formatNumber }: Formatter,
 ): string | undefined {
   if (libraryItemId) return '1× is as saved';
   if (!estimate?.basis) return undefined;
-  if (estimate.basis === '100g') return 'Per 100 g';
+  if (estimate.basis === '100g') return portionMultiplier === 1 ? 'Per 100 g' : '1× is 100 g';
+  if (portionMultiplier !== 1) return '1× is one serving';
   return estimate.servingG ? `Per serving, ${formatNumber(estimate.servingG, 1)} g` : 'Per serving';
 }
 
@@ -33,6 +39,7 @@ interface PortionControlProps {
 export function PortionControl({ prefill, amounts, onChange }: PortionControlProps): ReactElement {
   const formatter = useFormatter();
   const { decimalSeparator } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const [typedGramsText, setTypedGramsText] = useState<string>();
   const { portionMultiplier } = amounts;
   const portionG = prefill.estimate?.basis === '100g' ? 100 : prefill.estimate?.servingG;
@@ -44,7 +51,13 @@ export function PortionControl({ prefill, amounts, onChange }: PortionControlPro
 
   return (
     <>
-      <CardHeader title="Portion" subtitle={describeBasis(prefill, formatter)}>
+      <Row isWrapping>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <CardHeader
+            title="Portion"
+            subtitle={describeBasis(prefill, portionMultiplier, formatter)}
+          />
+        </View>
         <Stepper
           noun="portion"
           smallerValue={findSmallerPortion(portionMultiplier)}
@@ -55,7 +68,7 @@ export function PortionControl({ prefill, amounts, onChange }: PortionControlPro
             {`${formatter.formatNumber(portionMultiplier, 2)}×`}
           </AppText>
         </Stepper>
-      </CardHeader>
+      </Row>
       {portionG !== undefined && (
         <TextField
           label="Amount eaten"
@@ -78,4 +91,4 @@ export function PortionControl({ prefill, amounts, onChange }: PortionControlPro
   );
 }
 
-const styles = StyleSheet.create({ multiplier: { minWidth: 52 } });
+const styles = StyleSheet.create({ titles: { flexGrow: 1 }, multiplier: { minWidth: 52 } });

@@ -9,6 +9,7 @@ import { FieldError } from '@/design/components/FieldError';
 import { IconButton } from '@/design/components/IconButton';
 import { Screen } from '@/design/components/Screen';
 import { TextField } from '@/design/components/TextField';
+import { useAnnouncement } from '@/design/useAnnouncement';
 import { MealSlotControl } from '../../mealSlots/MealSlotControl';
 import { PhotoCard } from '../../photos/PhotoCard';
 import { ADD_MEAL_PATH, useMealPrefill } from '../mealRoutes';
@@ -16,13 +17,17 @@ import { ItemsCard } from './ItemsCard';
 import { NutrientFields } from './NutrientFields';
 import { PortionControl } from './PortionControl';
 import { SaveOptionsCard } from './SaveOptionsCard';
+import { UnmatchedParts } from './UnmatchedParts';
 import { useMealForm } from './useMealForm';
 
+const ESTIMATE_FAILED_MESSAGE = "Couldn't estimate — enter values or describe the meal";
+
 function EstimateFailedBanner(): ReactElement {
+  useAnnouncement(ESTIMATE_FAILED_MESSAGE);
   return (
     <Banner
       tone="warning"
-      message="Couldn't estimate — enter values or describe the meal"
+      message={ESTIMATE_FAILED_MESSAGE}
       action={{
         label: 'Describe the meal',
         onPress: () => router.dismissTo({ pathname: ADD_MEAL_PATH, params: { tab: 'describe' } }),
@@ -55,6 +60,7 @@ export function ReviewMealScreen(): ReactElement {
       }
     >
       {prefill.hasEstimateFailed && <EstimateFailedBanner />}
+      <UnmatchedParts draft={draft} onChange={onChange} />
       {draft.photo && <PhotoCard photo={draft.photo} onRemove={() => onChange({ photo: null })} />}
       <Card>
         <TextField

@@ -7,12 +7,10 @@ import { Row } from '@/design/components/Row';
 import { SwitchRow } from '@/design/components/SwitchRow';
 import { useToday } from '@/services/calendar/calendarContext';
 import { DateChip } from '../../shared/DateChip';
-import type { MealDraft } from './mealDraft';
+import { hasUnmatchedBarcode, type MealDraftProps } from './mealDraft';
 
-interface SaveOptionsCardProps {
-  draft: MealDraft;
+interface SaveOptionsCardProps extends MealDraftProps {
   replacedRecord?: LibraryRecord;
-  onChange: (fields: Partial<MealDraft>) => void;
 }
 
 export function SaveOptionsCard({
@@ -21,7 +19,7 @@ export function SaveOptionsCard({
   onChange,
 }: SaveOptionsCardProps): ReactElement {
   const today = useToday();
-  const benefit = draft.barcode
+  const benefit = hasUnmatchedBarcode(draft)
     ? 'The next scan of this barcode will find it'
     : 'Log it again in one tap';
 

@@ -1,7 +1,14 @@
 import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
-import { createMealAmounts, type MealAmounts } from '@weektide/core/nutrition/mealAmounts';
+import {
+  createMealAmounts,
+  setMealItems,
+  type MealAmounts,
+} from '@weektide/core/nutrition/mealAmounts';
+import { getNameAfterItemChange, type EditableItem } from '@weektide/core/nutrition/mealItems';
 import type { Meal, MealSlot } from '@weektide/core/records/food';
+import { MAX_MEAL_ITEM_COUNT } from '@weektide/core/records/limits';
 import type { MealPhoto } from '../../photos/PhotoCard';
+import type { DraftProps } from '../../shared/useDraft';
 import type { MealPrefill } from '../mealRoutes';
 
 export interface MealDraft extends Pick<
@@ -14,6 +21,13 @@ export interface MealDraft extends Pick<
   photo: MealPhoto | null;
   barcode?: string;
   isSavedToLibrary: boolean;
+}
+
+export type MealDraftProps = Omit<DraftProps<MealDraft>, 'errors'>;
+
+/** Only the library can answer the next scan of a barcode that matched nothing. */
+export function hasUnmatchedBarcode({ barcode, source }: MealDraft | MealPrefill): boolean {
+  return barcode !== undefined && source !== 'barcode';
 }
 
 export function createNewDraft(
@@ -32,8 +46,7 @@ export function createNewDraft(
     unmatchedParts: estimate?.unmatched ?? [],
     photo: photoUri ? { uri: photoUri } : null,
     barcode,
-    // Only the library can answer the next scan of a barcode that matched nothing.
-    isSavedToLibrary: barcode !== undefined && source !== 'barcode',
+    isSavedToLibrary: hasUnmatchedBarcode(prefill),
   };
 }
 
@@ -49,5 +62,22 @@ export function convertMealToDraft(meal: Meal): MealDraft {
     unmatchedParts: [],
     photo: photoKey ? { photoKey } : null,
     isSavedToLibrary: false,
+  };
+}
+
+export function canAddItem({ amounts }: MealDraft): boolean {
+  return amounts.items.length < MAX_MEAL_ITEM_COUNT;
+}
+
+/** Returns the changed fields. A null `item` removes, and an `index` past the last item appends. */
+export function replaceItem(
+  { name, amounts }: MealDraft,
+  index: number,
+  item: EditableItem | null,
+): Partial<MealDraft> {
+  const items = amounts.items.slice(0, index).concat(item ?? [], amounts.items.slice(index + 1));
+  return {
+    amounts: setMealItems(amounts, items),
+    name: getNameAfterItemChange(name, amounts.items, items),
   };
 }
