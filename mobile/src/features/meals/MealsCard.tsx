@@ -36,7 +36,11 @@ function MealThumbnail({ meal: { slot, photoKey } }: { meal: Meal }): ReactEleme
     <View aria-hidden style={styles.thumbnail}>
       <IconTile icon={SLOT_ICONS[slot]} />
       {photoKey ? (
-        <StoredPhoto photoKey={photoKey} alt="Meal photo" style={StyleSheet.absoluteFill} />
+        <StoredPhoto
+          photoKey={photoKey}
+          accessibilityLabel="Meal photo"
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

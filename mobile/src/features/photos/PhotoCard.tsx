@@ -22,7 +22,7 @@ export function PhotoCard({ photo, onRemove }: PhotoCardProps): ReactElement {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const imageProps = {
-    alt: 'Meal photo',
+    accessibilityLabel: 'Meal photo',
     contentFit: isExpanded ? 'contain' : 'cover',
     style: StyleSheet.absoluteFill,
   } as const;

@@ -6,7 +6,9 @@ import { useSession } from '@/services/session/sessionContext';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-type StoredPhotoProps = Pick<ImageProps, 'alt' | 'contentFit' | 'style'> & { photoKey: string };
+type StoredPhotoProps = Pick<ImageProps, 'accessibilityLabel' | 'contentFit' | 'style'> & {
+  photoKey: string;
+};
 
 /** Chooses its source once, on mount: the local file if there is one, else the server. */
 function PhotoAttempt({
