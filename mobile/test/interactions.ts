@@ -23,8 +23,9 @@ export const chooseOption = (name) =>
 export const typeText = (label, text) =>
   runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
+/** Testing Library does not find Android's native switch by role. */
 export const setSwitch = (name, value) =>
-  runAndSettle(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
+  runAndSettle(() => fireEvent(screen.getByLabelText(name), 'valueChange', value));
 
 export async function openTab(name) {
   await runAndSettle(() => fireEvent.press(screen.getByLabelText(`${name} tab`)));

@@ -15,7 +15,6 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
       {...content}
       trailing={
         <Switch
-          accessible
           aria-label={content.title}
           value={value}
           onValueChange={onChange}
