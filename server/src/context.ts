@@ -1,9 +1,12 @@
 import type { Database } from './db/database';
 
-/** The dependencies that every module shares. */
-export interface Context {
+export interface Storage {
   database: Database;
-  authSecret: string;
   mediaDirectory: string;
+}
+
+/** The dependencies that every module shares. */
+export interface Context extends Storage {
+  authSecret: string;
   getNow: () => Date;
 }

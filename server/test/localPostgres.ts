@@ -39,12 +39,19 @@ export async function requirePostgres(): Promise<void> {
 
 export async function createTemporaryDatabase(): Promise<{
   url: string;
-  drop: () => Promise<unknown>;
+  drop: () => Promise<void>;
 }> {
   const name = `weektide_test_${randomBytes(8).toString('hex')}`;
   await runAdminQuery(`create database ${name}`);
   return {
     url: getDatabaseUrl(name),
-    drop: () => runAdminQuery(`drop database ${name} with (force)`),
+    async drop() {
+      // `with (force)` fails for a role that may not terminate a running autovacuum worker.
+      await runAdminQuery(
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+        [name],
+      );
+      await runAdminQuery(`drop database ${name}`);
+    },
   };
 }

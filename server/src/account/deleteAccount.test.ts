@@ -3,6 +3,7 @@ import path from 'node:path';
 import { buildMeal } from '@weektide/core/test/builders';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { findMediaPaths, pushMeal, uploadPhoto } from '../../test/photos';
+import { runScript } from '../../test/runScript';
 import { startTestServer } from '../../test/testServer';
 import { purchases } from '../db/schema/purchases';
 import { deleteAccount } from './deleteAccount';
@@ -90,7 +91,7 @@ test('no file or directory of a deleted account remains', async () => {
   expect(await findMediaPaths(server, user.userId)).toEqual([]);
 });
 
-test('no row of any table names a deleted user', async () => {
+test('only deleted_users still names a deleted user', async () => {
   await signIn(user.email);
   await user.request('POST', '/billing/trial');
   await user.request('POST', '/estimate', { kind: 'text', text: 'two eggs' });
@@ -112,7 +113,7 @@ test('no row of any table names a deleted user', async () => {
 
   await requestDeletion();
 
-  expect(await findTablesNamingUser(user)).toEqual([]);
+  expect(await findTablesNamingUser(user)).toEqual(['public.deleted_users']);
 });
 
 test("a deletion keeps another user's photos", async () => {
@@ -163,4 +164,13 @@ test('an account whose files cannot be deleted remains, so that the user can ret
 
   await expect(deletion).rejects.toMatchObject({ statusCode: 503 });
   expect((await user.request('GET', '/account')).statusCode).toBe(200);
+});
+
+test("the operator's command deletes an account by address and prints its log line", async () => {
+  const scriptArguments = [user.email.toUpperCase()];
+
+  const { stdout } = runScript(server, 'account/deleteAccount.cli.ts', { scriptArguments });
+
+  expect(JSON.parse(stdout).deletedUserId).toBe(user.userId);
+  expect((await user.request('GET', '/sync')).json().code).toBe('account_deleted');
 });

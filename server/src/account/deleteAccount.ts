@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
 import { calculateHmac } from '../auth/hmac';
 import type { Context } from '../context';
+import { runTransaction, type Database } from '../db/database';
 import { signInCodes } from '../db/schema/auth';
-import { users } from '../db/schema/users';
+import { deletedUsers, users } from '../db/schema/users';
 import { deleteUserDirectory } from '../media/photoFiles';
 
 /** Foreign keys cascade the deletion to every table that references `users`. */
@@ -10,7 +12,8 @@ export async function deleteAccount(
   { database, authSecret, mediaDirectory }: Context,
   userId: string,
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
+    await transaction.insert(deletedUsers).values({ id: userId }).onConflictDoNothing();
     const [user] = await transaction.delete(users).where(eq(users.id, userId)).returning();
     if (!user) return;
     await transaction
@@ -19,4 +22,13 @@ export async function deleteAccount(
     // Before the commit: if this fails, the account remains and the user can delete it again.
     await deleteUserDirectory(mediaDirectory, user.id);
   });
+}
+
+/** The restore procedure reads `deletedUserId` from the log to delete the account again. */
+export function logDeletion(logger: FastifyBaseLogger, userId: string): void {
+  logger.info({ deletedUserId: userId }, 'account deleted');
+}
+
+export async function isUserDeleted(database: Database, userId: string): Promise<boolean> {
+  return (await database.$count(deletedUsers, eq(deletedUsers.id, userId))) > 0;
 }

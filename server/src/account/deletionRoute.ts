@@ -1,12 +1,11 @@
 import type { Context } from '../context';
 import type { RouteScope } from '../http/routes';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, logDeletion } from './deleteAccount';
 
 export function registerAccountDeletionRoute(scope: RouteScope, context: Context): void {
   scope.delete('/account', async (request, reply) => {
     await deleteAccount(context, request.userId);
-    // The restore procedure reads `deletedUserId` from the log to delete the account again.
-    request.log.info({ deletedUserId: request.userId }, 'account deleted');
+    logDeletion(request.log, request.userId);
     return reply.code(204).send();
   });
 }

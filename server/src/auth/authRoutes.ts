@@ -1,9 +1,11 @@
 import { emailSchema, SIGN_IN_CODE_LENGTH, signInResponseSchema } from '@weektide/core/api/account';
 import { z } from 'zod';
+import { isUserDeleted } from '../account/deleteAccount';
 import { findOrCreateUser } from '../account/users';
 import type { Context } from '../context';
 import { HttpError } from '../http/errors';
 import type { RouteScope } from '../http/routes';
+import { recoverLostPhotos } from '../restore/lostAccounts';
 import { getDatabaseEpoch } from '../sync/databaseEpoch';
 import type { Mailer } from './mailer';
 import { enforceRateLimit, type RateLimit } from './rateLimit';
@@ -17,6 +19,8 @@ const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({
   email: emailSchema,
   code: z.string().trim().length(SIGN_IN_CODE_LENGTH),
+  /** The id that `email` had when this phone last signed in with it. */
+  previousUserId: z.uuid().optional(),
 });
 
 export function registerSignInRoutes(
@@ -40,11 +44,18 @@ export function registerSignInRoutes(
   scope.post(
     '/auth/verify',
     { schema: { body: verifyRequestSchema, response: { 200: signInResponseSchema } } },
-    async ({ body: { email, code } }) => {
+    async ({ body: { email, code, previousUserId } }) => {
       await consumeSignInCode(context, email, code);
       const userId = await findOrCreateUser(context, email);
-      const token = await createSession(context, userId);
-      return { token, userId, databaseEpoch: await getDatabaseEpoch(context.database) };
+      if (previousUserId) await recoverLostPhotos(context, previousUserId, userId);
+      return {
+        token: await createSession(context, userId),
+        userId,
+        databaseEpoch: await getDatabaseEpoch(context.database),
+        isPreviousUserDeleted: previousUserId
+          ? await isUserDeleted(context.database, previousUserId)
+          : undefined,
+      };
     },
   );
 }

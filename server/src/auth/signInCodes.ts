@@ -3,6 +3,7 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_VALID_MINUTES } from '@weektide/core/
 import { addMinutes } from 'date-fns/addMinutes';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { runTransaction } from '../db/database';
 import { signInCodes } from '../db/schema/auth';
 import { buildRetryLaterError, HttpError } from '../http/errors';
 import { calculateHmac } from './hmac';
@@ -42,7 +43,7 @@ export async function consumeSignInCode(
   const codeHash = calculateHmac(authSecret, `${email}:${code}`);
 
   // The error is returned, because throwing it here would roll back the failure count.
-  const error = await database.transaction(async (transaction) => {
+  const error = await runTransaction(database, async (transaction) => {
     const [row] = await transaction.select().from(signInCodes).where(matchesEmail).for('update');
     if (!row) return buildExpiredError(MAX_FAILURE_COUNT);
     if (row.lockedUntil && now < row.lockedUntil)

@@ -6,6 +6,7 @@ import { SERVER_DIRECTORY } from '../paths';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MIGRATION_LOCK_ID = 1;
 
@@ -21,7 +22,23 @@ export function connectDatabase(
   // Without a listener, either event terminates the process.
   pool.on('error', onConnectionError);
   pool.on('connect', (client) => client.on('error', onConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_CONFIG);
+}
+
+/**
+ * Use this in place of `database.transaction`, which never returns its connection to the pool if
+ * `BEGIN` fails, as it does on a connection that has just been dropped.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: NodePgDatabase) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_CONFIG).transaction(operation);
+  } finally {
+    client.release();
+  }
 }
 
 /** Applies pending migrations under an advisory lock, so that instances can start together. */

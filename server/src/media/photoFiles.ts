@@ -1,5 +1,6 @@
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { z } from 'zod';
 import { HttpError } from '../http/errors';
 
 /** Both fields are lower-case UUIDs, and so safe as path segments. */
@@ -8,8 +9,10 @@ export interface PhotoId {
   photoKey: string;
 }
 
+const EXTENSION = '.jpg';
+
 function getPhotoPath(mediaDirectory: string, { userId, photoKey }: PhotoId): string {
-  return path.join(mediaDirectory, userId, `${photoKey}.jpg`);
+  return path.join(mediaDirectory, userId, photoKey + EXTENSION);
 }
 
 function throwStorageError(cause: unknown): never {
@@ -54,4 +57,21 @@ export function deletePhotoFile(mediaDirectory: string, photoId: PhotoId): Promi
 export function deleteUserDirectory(mediaDirectory: string, userId: string): Promise<void> {
   const userDirectory = path.join(mediaDirectory, userId);
   return rm(userDirectory, { recursive: true, force: true }).catch(throwStorageError);
+}
+
+/** Skips other entries, such as a temporary file or a volume's `lost+found`. */
+async function listUuidNames(directory: string, extension?: string): Promise<string[]> {
+  const names = await readdir(directory).catch(throwStorageError);
+  return names
+    .map((name) => path.basename(name, extension))
+    .filter((name) => z.regexes.guid.test(name));
+}
+
+/** Returns the id of each user that has a directory. */
+export function listPhotoOwners(mediaDirectory: string): Promise<string[]> {
+  return listUuidNames(mediaDirectory);
+}
+
+export function listPhotoKeys(mediaDirectory: string, userId: string): Promise<string[]> {
+  return listUuidNames(path.join(mediaDirectory, userId), EXTENSION);
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Storage } from '../context';
+import { runTransaction } from '../db/database';
 import { photos } from '../db/schema/photos';
 import { users } from '../db/schema/users';
 import { HttpError } from '../http/errors';
@@ -10,11 +11,11 @@ import { writePhotoFile, type PhotoId } from './photoFiles';
  * therefore ends before the write or starts after it, while pushes and other uploads proceed.
  */
 export async function storePhoto(
-  { database, mediaDirectory }: Context,
+  { database, mediaDirectory }: Storage,
   photoId: PhotoId,
   image: Buffer,
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const [user] = await transaction
       .select()
       .from(users)

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { and, eq, lte, notExists, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { runTransaction, type Database } from '../db/database';
 import { photos } from '../db/schema/photos';
 import { records } from '../db/schema/sync';
 import { users } from '../db/schema/users';
@@ -47,7 +47,7 @@ async function cleanUpUserPhotos(
   const now = getNow();
   const isUserPhoto = eq(photos.userId, userId);
 
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // Blocks the user's pushes and uploads, so that no photo gains a meal between check and deletion.
     await transaction.select().from(users).where(eq(users.id, userId)).for('update');
     const mealVersions = await getMealVersionsByPhotoKey(transaction, userId);

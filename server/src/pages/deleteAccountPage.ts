@@ -35,8 +35,9 @@ export const deleteAccountPage: Page = {
     <h2>What remains</h2>
     <ul>
       <li>
-        Copies in backups, until those are replaced. We keep your account’s random ID in a log, so
-        that we can delete the account again if we ever restore a backup.
+        Copies in backups, until those are replaced. We keep your account’s random ID, so that your
+        other phones erase their copies and we can delete the account again if we ever restore a
+        backup.
       </li>
       <li>Reports and exports that you saved or shared.</li>
       <li>Apple’s or Google’s own record of your purchases.</li>

@@ -1,0 +1,39 @@
+import { and, eq } from 'drizzle-orm';
+import type { Storage } from '../context';
+import { photos } from '../db/schema/photos';
+import { users } from '../db/schema/users';
+import { deleteUserDirectory, readPhotoFile } from '../media/photoFiles';
+import { storePhoto } from '../media/storePhoto';
+
+// A restore loses every account created after the backup. Its phones sign in again, receive a new
+// user id and resend their records, but not their photos, which are still on disk under the old id.
+
+/**
+ * Creates a user that owns the photos of `userId`, unless that user exists. Its `email` is its id,
+ * which is not an address, so nobody can sign in to it.
+ */
+export async function createPlaceholderUser({ database }: Storage, userId: string): Promise<void> {
+  await database
+    .insert(users)
+    .values({ id: userId, email: userId, createdAt: new Date() })
+    .onConflictDoNothing();
+}
+
+/** Moves the photos of `previousUserId` to `userId`, if that id is a placeholder. Safe to repeat. */
+export async function recoverLostPhotos(
+  storage: Storage,
+  previousUserId: string,
+  userId: string,
+): Promise<void> {
+  const { database, mediaDirectory } = storage;
+  const isPlaceholder = and(eq(users.id, previousUserId), eq(users.email, previousUserId));
+  if ((await database.$count(users, isPlaceholder)) === 0) return;
+
+  const lostPhotos = await database.select().from(photos).where(eq(photos.userId, previousUserId));
+  for (const photo of lostPhotos) {
+    const image = await readPhotoFile(mediaDirectory, photo);
+    if (image) await storePhoto(storage, { userId, photoKey: photo.photoKey }, image);
+  }
+  await deleteUserDirectory(mediaDirectory, previousUserId);
+  await database.delete(users).where(isPlaceholder);
+}
