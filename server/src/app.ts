@@ -1,11 +1,4 @@
-import helmet from '@fastify/helmet';
-import multipart from '@fastify/multipart';
-import { fastify, type FastifyBaseLogger } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type { FastifyBaseLogger } from 'fastify';
 import { registerAccountDeletionRoute } from './account/deletionRoute';
 import { registerSignInRoutes, registerSignOutRoute } from './auth/authRoutes';
 import { deleteExpiredAuthRows } from './auth/expiredRows';
@@ -18,8 +11,8 @@ import type { Estimators } from './estimates/estimator';
 import type { FoodCatalog } from './foods/foodEntry';
 import { registerFoodRoutes } from './foods/foodRoutes';
 import { registerHealthRoute } from './health/healthRoute';
-import { handleError, handleUnknownRoute } from './http/errors';
 import { scheduleHourlyJob } from './http/hourlyJob';
+import { createHttpServer } from './http/httpServer';
 import type { RouteScope } from './http/routes';
 import { registerMediaRoutes } from './media/mediaRoutes';
 import { registerPageRoutes } from './pages/pageRoutes';
@@ -36,17 +29,7 @@ export interface AppDependencies extends BillingContext {
 }
 
 export function buildApp(dependencies: AppDependencies): RouteScope {
-  const app = fastify({
-    loggerInstance: dependencies.logger,
-    trustProxy: dependencies.trustedProxies ?? false,
-  }).withTypeProvider<ZodTypeProvider>();
-
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(handleError);
-  app.setNotFoundHandler(handleUnknownRoute);
-  app.register(helmet);
-  app.register(multipart);
+  const app = createHttpServer(dependencies.logger, dependencies.trustedProxies);
 
   app.register((publicScope: RouteScope) => {
     registerHealthRoute(publicScope, dependencies);

@@ -10,7 +10,7 @@ function serializeError(error: unknown): object | undefined {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
-    stack: error.stack?.split('\n').filter((line) => /^ {4}at .*:\d+:\d+\)?$/.test(line)),
+    stack: error.stack?.replace(error.message, '').match(/^ {4}at .*:\d+:\d+\)?$/gm),
     cause: serializeError(error.cause),
   };
 }

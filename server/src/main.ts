@@ -6,6 +6,7 @@ import { ConfigError, readConfig } from './config';
 import { connectDatabase, migrateDatabase } from './db/database';
 import { createFoodServices } from './estimates/foodServices';
 import { createLogger } from './logger';
+import { getRootMessage } from './rootCause';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -30,13 +31,17 @@ async function startServer(): Promise<void> {
     trustedProxies: config.TRUSTED_PROXIES,
   });
 
-  await migrateDatabase(database).catch((cause: unknown) => {
-    throw new Error('Could not connect to and migrate the database in DATABASE_URL', { cause });
+  await migrateDatabase(database).catch((error: unknown) => {
+    throw new ConfigError(`Cannot migrate the database in DATABASE_URL: ${getRootMessage(error)}`);
   });
-  await app.listen({ host: config.HOST, port: config.PORT });
+  await app.ready();
+  await app.listen({ host: config.HOST, port: config.PORT }).catch((error: unknown) => {
+    throw new ConfigError(`Cannot listen on HOST and PORT: ${getRootMessage(error)}`);
+  });
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.fatal({ err }, 'uncaught error');
+    logger.info({ signal }, 'shutting down');
     await app.close();
     await stopOcrWorkers();
     await database.$client.end();

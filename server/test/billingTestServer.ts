@@ -4,9 +4,10 @@ import { startFakePlayStore } from './fakePlayStore';
 import { startTestServer } from './testServer';
 
 /** Starts a test server whose real store clients call loopback stores. */
-export async function startBillingTestServer() {
+export async function startBillingTestServer(getOverrides = () => ({})) {
   const stores = { apple: await startFakeAppStore(), google: await startFakePlayStore() };
-  const server = await startTestServer(() => ({
+  const server = await startTestServer((defaults) => ({
+    ...getOverrides(defaults),
     storeClients: { apple: stores.apple.client, google: stores.google.client },
   }));
   const getTimeAfter = (duration) => add(server.dependencies.getNow(), duration);

@@ -3,9 +3,13 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
+const UNAVAILABLE_ERROR = Object.assign(new Error('Service not available'), { responseCode: 421 });
+
 export interface SmtpInbox {
   url: string;
   getLatestCode: (email: string) => string | undefined;
+  /** While false, every connection is refused with 421. */
+  setAvailable: (isAvailable: boolean) => void;
   close: () => Promise<void>;
 }
 
@@ -14,9 +18,11 @@ export async function startSmtpInbox(
   onCode?: (email: string, code: string) => void,
 ): Promise<SmtpInbox> {
   const codesByEmail = new Map<string, string>();
+  let isAvailable = true;
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onConnect: (_session, callback) => callback(isAvailable ? null : UNAVAILABLE_ERROR),
     onData(stream, { envelope }, callback) {
       text(stream).then((message) => {
         const email = envelope.rcptTo[0]?.address;
@@ -36,6 +42,9 @@ export async function startSmtpInbox(
   return {
     url: `smtp://127.0.0.1:${port}`,
     getLatestCode: (email) => codesByEmail.get(email),
+    setAvailable(value) {
+      isAvailable = value;
+    },
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

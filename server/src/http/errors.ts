@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { ErrorResponse } from '@weektide/core/api/error';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
@@ -45,4 +46,17 @@ export function handleError(
 
 export function handleUnknownRoute(request: FastifyRequest): never {
   throw new HttpError(404, 'not_found', `No ${request.method} route has this path`);
+}
+
+/** Answers a request that Node could not parse or receive in time, for which no reply exists. */
+export function handleProtocolError({ message }: Error, socket: Socket): void {
+  const body = JSON.stringify({ code: 'invalid_request', message });
+  const head = [
+    'HTTP/1.1 400 Bad Request',
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
 }

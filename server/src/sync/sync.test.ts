@@ -91,6 +91,15 @@ test.each([
   expect((await pullPage()).records).toEqual([validWrite]);
 });
 
+test.each(['{"__proto__":{"isAdmin":true}}', '{"constructor":{"prototype":{"isAdmin":true}}}'])(
+  'a payload is stored without the key of %s',
+  async (json) => {
+    await pushWrites([buildWrite({ payload: { ...WATER, extra: JSON.parse(json) } })]);
+
+    expect((await pullPage()).records[0].payload).toEqual({ ...WATER, extra: {} });
+  },
+);
+
 test('a push of 501 writes is refused', async () => {
   const response = await pushWrites(Array.from({ length: 501 }, () => buildWrite()));
 

@@ -14,13 +14,9 @@ import { MAX_PAYLOAD_BYTES, validateWrite } from './validateWrite';
 
 const MAX_WRITE_METADATA_BYTES = 1024;
 
-/** Requires only `writeId`, so that one invalid write does not fail the others. */
-const pushRequestSchema = z.object({
-  writes: z
-    .array(z.unknown())
-    .max(MAX_WRITES_PER_PUSH)
-    .pipe(z.array(z.looseObject({ writeId: z.string() }))),
-});
+/** Each write is validated separately, so that an invalid one does not fail the others. */
+const pushRequestSchema = z.object({ writes: z.array(z.unknown()).max(MAX_WRITES_PER_PUSH) });
+const rejectedWriteSchema = z.object({ writeId: z.string() }).catch({ writeId: '' });
 const pullQuerySchema = z.object({ since: z.coerce.number().int().nonnegative().default(0) });
 
 export function registerSyncRoutes(scope: RouteScope, { database }: Context): void {
@@ -39,13 +35,10 @@ export function registerSyncRoutes(scope: RouteScope, { database }: Context): vo
         const validation = validateWrite(input);
         if ('write' in validation) {
           validWrites.push(validation.write);
-          results.push({ writeId: input.writeId, status: 'accepted' });
+          results.push({ writeId: validation.write.writeId, status: 'accepted' });
         } else {
-          results.push({
-            writeId: input.writeId,
-            status: 'rejected',
-            code: validation.rejectionCode,
-          });
+          const { writeId } = rejectedWriteSchema.parse(input);
+          results.push({ writeId, status: 'rejected', code: validation.rejectionCode });
         }
       }
       await pushWrites(userId, validWrites);
