@@ -1,19 +1,32 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import type { CalendarDate } from './calendarDate';
 
 /** A 24-hour wall-clock time as `HH:mm`. */
 export type ClockTime = string;
 
+const WALL_CLOCK_OPTIONS: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 /**
- * Returns the wall clock of `timeZone` as ISO text. Only the offset comes from `formatInTimeZone`,
- * which formats a time an hour late if the system's own zone skips that hour.
+ * Returns the wall clock of `timeZone` as ISO text. `formatInTimeZone` of date-fns-tz is an hour
+ * late when the system's own zone skips that hour, and it adds all of date-fns to the bundle.
  */
 function formatWallClock(instant: Date | string, timeZone: string): string {
-  const date = new Date(instant);
-  const offsetMs = getTimezoneOffset(formatInTimeZone(date, timeZone, 'xxx'));
-  return new Date(date.getTime() + offsetMs).toISOString();
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone });
+  formatsByTimeZone.set(timeZone, format);
+  const fields = format.format(new Date(instant)).match(/\d+/g) ?? [];
+  const [month = NaN, day, year = NaN, hour, minute] = fields.map(Number);
+  return new Date(Date.UTC(year, month - 1, day, hour, minute)).toISOString();
 }
 
 export function getCalendarDate(instant: Date | string, timeZone: string): CalendarDate {
