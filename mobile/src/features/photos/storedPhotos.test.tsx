@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildMeal } from '@weektide/core/test/builders';
 import { Image } from 'expo-image';
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fakeCameraServices';
-import { pressButton, runAndSettle } from '../../../test/interactions';
+import { doubleTapButton, pressButton, runAndSettle } from '../../../test/interactions';
 import { buildErrorResponse, openAddMeal } from '../../../test/meals';
 import { createSignedInPhone, launchApp, renderApp, restartApp } from '../../../test/renderApp';
 
@@ -39,6 +39,14 @@ test("a saved photo is uploaded under the meal's key", async () => {
 
   const [{ photoKey }] = phone.listPayloads('meal');
   expect(uploads).toEqual([{ photoKey, image: CAMERA_PHOTO_URI }]);
+});
+
+test('a double tap on Save queues one photo', async () => {
+  const phone = await reviewPhoto();
+
+  await doubleTapButton('Save meal');
+
+  expect(listQueuedKeys(phone)).toHaveLength(1);
 });
 
 test('while uploads fail, the meal shows its photo from the local file', async () => {

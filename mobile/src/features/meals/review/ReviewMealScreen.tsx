@@ -70,6 +70,8 @@ export function ReviewMealScreen(): ReactElement {
           onChangeText={(name) => onChange({ name })}
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
+          // A label gives no product name, so the first keystroke replaces the generic one.
+          selectTextOnFocus={prefill.source === 'label'}
         />
         <MealSlotControl value={draft.slot} onChange={(slot) => onChange({ slot })} />
       </Card>

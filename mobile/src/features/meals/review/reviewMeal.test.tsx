@@ -94,6 +94,15 @@ describe('manual entry', () => {
     expect(getCaloriesField()).toHaveDisplayValue('250');
   });
 
+  test('a double tap on "Enter manually" opens one form', async () => {
+    await openAddMeal();
+    await doubleTapButton('Enter manually');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Add meal' })).toBeOnTheScreen();
+  });
+
   test('a link with an unknown id opens an empty form', async () => {
     await renderApp();
 

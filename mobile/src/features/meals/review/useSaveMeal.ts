@@ -4,6 +4,7 @@ import type { LibraryItem, Meal } from '@weektide/core/records/food';
 import type { RecordChange } from '@weektide/core/records/recordTypes';
 import { useNavigation } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
+import { useCheckIsCurrentRoute } from '@/design/useCloseScreen';
 import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
@@ -21,13 +22,14 @@ interface MealSubmission {
   replacedRecord?: LibraryRecord;
 }
 
-/** The returned function saves and leaves the meal screens. A second press finds the route unfocused. */
+/** The returned function saves and leaves the meal screens. A second press does nothing. */
 export function useSaveMeal(): (submission: MealSubmission) => void {
   const { createId, photoFiles, reportError } = useServices();
   const { storageKey } = useSession();
   const today = useToday();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const checkIsCurrentRoute = useCheckIsCurrentRoute();
   const checkCanLog = useLoggingGate();
   const saveChanges = useSaveChanges();
 
@@ -59,7 +61,7 @@ export function useSaveMeal(): (submission: MealSubmission) => void {
   }
 
   return (submission) => {
-    if (!navigation.isFocused() || !checkCanLog()) return;
+    if (!checkIsCurrentRoute() || !checkCanLog()) return;
     const { id, draft, food } = submission;
     const libraryChanges = draft.isSavedToLibrary ? [buildLibraryChange(submission)] : [];
     const meal: Meal = {
