@@ -10,7 +10,7 @@ import { parseLabel } from './table/parseLabel';
 
 /** Budgets in units of a line's aspect ratio; see `recognizePage`. */
 const FIRST_PASS_BUDGET = 330;
-const TOTAL_BUDGET = 510;
+const TOTAL_BUDGET = 480;
 /** Labels use condensed type, of which the recognizer drops characters. */
 const HORIZONTAL_STRETCH = 1.3;
 

@@ -1,5 +1,4 @@
-import { difference } from 'es-toolkit';
-import type { LabelFormat } from './labelFormat';
+import { minBy } from 'es-toolkit';
 import type { Cell } from './rows';
 import { getHorizontalGap, type Span, type Term } from './tokens';
 import { findColumnAt, type ValueColumn } from './valueColumns';
@@ -10,14 +9,11 @@ export interface Headers {
   perServing: Span[];
 }
 
-export interface ColumnsByBasis {
-  serving?: ValueColumn;
-  per100g?: ValueColumn;
-}
-
 export function findHeaders(terms: Term[], cells: Cell[]): Headers {
-  // The second line of a header that wraps after "Per".
-  const bareHeaders = cells.filter(({ kind, digits, unit }) => !kind && digits === '100' && unit);
+  // "100 g" alone, or the second line of a header that wraps after "Per".
+  const bareHeaders = cells.filter(
+    ({ kind, digits, unit }) => !kind && digits === '100' && (unit === 'g' || unit === 'other'),
+  );
   return {
     percent: terms.filter(({ kind }) => kind === 'percentHeader'),
     per100g: [...terms.filter(({ kind }) => kind === 'per100gHeader'), ...bareHeaders],
@@ -25,56 +21,49 @@ export function findHeaders(terms: Term[], cells: Cell[]): Headers {
   };
 }
 
-function findColumnsBelow(columns: ValueColumn[], headers: Span[]): ValueColumn[] {
-  return columns.filter((column) =>
-    headers.some(
-      (header) =>
-        header.centerY < column.topCell.centerY && findColumnAt(columns, header) === column,
-    ),
-  );
+/** Whether `header` is no lower than the first macronutrient of `column`, at any horizontal position. */
+export function isAbove(header: Span, { topCell }: ValueColumn): boolean {
+  return header.centerY < topCell.centerY + topCell.box.height / 2;
+}
+
+export function isDirectlyAbove(header: Span, column: ValueColumn): boolean {
+  return isAbove(header, column) && getHorizontalGap(header, column.topCell) < 0.3;
 }
 
 /** Some labels print the percent sign only in the header. */
-function omitPercentColumns(columns: ValueColumn[], headers: Headers): ValueColumn[] {
-  const percentColumns = findColumnsBelow(columns, headers.percent).filter(
-    ({ cells, topCell }) =>
-      cells.every(({ unit }) => unit === null) &&
-      headers.percent.some((header) => getHorizontalGap(header, topCell) < 0.5),
+export function findPercentColumns(columns: ValueColumn[], headers: Headers): ValueColumn[] {
+  return columns.filter(
+    (column) =>
+      column.cells.every(({ unit }) => unit === null) &&
+      headers.percent.some((header) => isDirectlyAbove(header, column)),
   );
-  return difference(columns, percentColumns);
 }
 
-/** For a label with one set of values, whose header can be anywhere above them. */
-export function classifySingleColumn(
-  column: ValueColumn,
-  headers: Headers,
-  format: LabelFormat,
-): ColumnsByBasis {
-  const isAbove = (header: Span): boolean =>
-    header.centerY < column.topCell.centerY + column.topCell.box.height / 2;
-  if (headers.per100g.some(isAbove)) return { per100g: column };
-  return format.isNutritionFacts ? { serving: column } : {};
+function findColumnOfHeader(
+  header: Span,
+  columns: ValueColumn[],
+  servingHeaders: Span[],
+): ValueColumn | undefined {
+  const nearestColumn = findColumnAt(columns, header);
+  if (nearestColumn && isDirectlyAbove(header, nearestColumn)) return nearestColumn;
+
+  // Headers that are wider than their columns are displaced, but keep their order.
+  const servingHeader = minBy(
+    servingHeaders.filter(
+      ({ centerY }) => Math.abs(centerY - header.centerY) < 1.5 * header.box.height,
+    ),
+    ({ centerX }) => centerX,
+  );
+  if (!servingHeader) return nearestColumn;
+  return columns[header.centerX < servingHeader.centerX ? 0 : 1];
 }
 
-/** Leaves out a column whose basis neither a header nor the label's format establishes. */
-export function classifyTableColumns(
-  allColumns: ValueColumn[],
-  headers: Headers,
-  format: LabelFormat,
-): ColumnsByBasis {
-  const columns = omitPercentColumns(allColumns, headers);
-  const [firstColumn, secondColumn] = columns;
-  if (!firstColumn) return {};
-
-  const per100gColumns = findColumnsBelow(columns, headers.per100g);
-  if (per100gColumns.length > 0) {
-    const serving = columns.find((column) => !per100gColumns.includes(column));
-    return { serving, per100g: per100gColumns[0] };
-  }
-  const [serving] = findColumnsBelow(columns, headers.perServing);
-  if (serving && !format.isNutritionFacts) return { serving };
-  if (secondColumn) return format.isNutritionFacts && !format.hasKj ? { serving: firstColumn } : {};
-  // A table with both energy units follows the European rules, which require the 100 g column.
-  if (format.hasKj && format.hasKcal && !format.isNutritionFacts) return { per100g: firstColumn };
-  return classifySingleColumn(firstColumn, headers, format);
+export function findPer100gColumns(columns: ValueColumn[], headers: Headers): ValueColumn[] {
+  return columns.filter((column) =>
+    headers.per100g.some(
+      (header) =>
+        isAbove(header, column) &&
+        findColumnOfHeader(header, columns, headers.perServing) === column,
+    ),
+  );
 }

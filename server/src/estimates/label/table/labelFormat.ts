@@ -9,7 +9,8 @@ export interface LabelFormat {
   hasKcal: boolean;
 }
 
-const NUTRITION_FACTS_PATTERN = /facts|daily ?value|% ?dv|amount ?(?:per|\/) ?serv|valeur ?quotid/;
+const NUTRITION_FACTS_PATTERN =
+  /facts|daily ?value|% ?dv|amount ?(?:per|\/) ?serv|per ?contain|valeur ?quotid/;
 
 export function detectFormat(boxes: TextBox[], amounts: Amount[]): LabelFormat {
   const text = normalizeText(boxes.map((box) => box.text).join('\n'));

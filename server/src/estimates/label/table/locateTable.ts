@@ -18,10 +18,16 @@ export function hasNutritionText(box: TextBox): boolean {
   );
 }
 
+/** A row name can be much further from its value than from the next row. */
+function isNear(first: TextBox, second: TextBox, maxGap: number): boolean {
+  const isSameRow = Math.abs(first.centerY - second.centerY) < first.height;
+  return getGap(first, second) < (isSameRow ? 3 * maxGap : maxGap);
+}
+
 function groupNearbyBoxes(boxes: TextBox[], maxGap: number): TextBox[][] {
   let groups: TextBox[][] = [];
   for (const box of boxes) {
-    const nearGroups = groups.filter((group) => group.some((other) => getGap(box, other) < maxGap));
+    const nearGroups = groups.filter((group) => group.some((other) => isNear(box, other, maxGap)));
     groups = [
       ...groups.filter((group) => !nearGroups.includes(group)),
       [box, ...nearGroups.flat()],

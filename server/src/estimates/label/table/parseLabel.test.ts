@@ -32,6 +32,17 @@ describe.each(Object.keys(LABEL_LAYOUTS))('the %s layout', (layout) => {
     expect(parseLabel(boxes).estimate).toMatchObject(expected);
   });
 
+  test('is read when bent around a can', () => {
+    const boxes = buildTextBoxes(text).map((box) => ({
+      ...box,
+      centerY: box.centerY + (box.centerX - 400) ** 2 / 5000,
+      angle: (box.centerX - 400) / 2500,
+      bend: (box.width / 2) ** 2 / 5000,
+    }));
+
+    expect(parseLabel(boxes).estimate).toMatchObject(expected);
+  });
+
   test('never yields another value when one box is missed', () => {
     const boxes = buildTextBoxes(text);
     const { kcal, proteinG, carbsG, fatG, basis } = expected;
@@ -53,6 +64,17 @@ test.each([
   ['a misspelled name', 'us', { Carbohydrate: 'Cartohydrale' }],
   ['a lost decimal point', 'euMultilingual', { '57,5 g': '575 g' }],
   ['two cells in one box', 'uk', { '8.0g      3.6g': '8.0g .... 3.6g' }],
+  ['"total" on its own line', 'australian', { 'Fat, total ': 'Fat\n      - total    ' }],
+  [
+    'headers in one box',
+    'uk',
+    { 'values      Per 100g  Per 45g  %RI*  RI*': 'per 100g per serving of 45g' },
+  ],
+  [
+    'names close to the first column',
+    'australian',
+    { 'Protein        ': 'Protein ...... ', 'total     ': 'total ... ', 'ate   ': 'ate . ' },
+  ],
   ['calories from fat', 'us', { 'Amount per serving': 'Calories from Fat 220' }],
 ])('reads through %s', (_, layout, replacements) => {
   expect(parseLayout(layout, replacements).estimate).toMatchObject(LABEL_LAYOUTS[layout].expected);
@@ -66,6 +88,11 @@ test.each([
   ['kJ and kcal disagree', 'euMultilingual', { '539 kcal': '589 kcal' }],
   ['one value is out of proportion to the other column', 'uk', { '5.0g': '3.0g' }],
   ['only the per-container column is legible', 'usDualColumn', { '35g': '' }],
+  [
+    'the serving weight contradicts the headers',
+    'uk',
+    { 'Per 100g  Per 45g': 'Per 45g  Per 100g' },
+  ],
   ['no header states the basis', 'indian', { 'Per 100 g': '' }],
 ])('returns null if %s', (_, layout, replacements) => {
   expect(parseLayout(layout, replacements)).toBeNull();
@@ -75,6 +102,20 @@ test('falls back to the 100 g column if the serving column is illegible', () => 
   expect(parseLayout('uk', { '27.0g': '' })).toMatchObject({
     estimate: { kcal: 372, proteinG: 11, carbsG: 60, fatG: 8, basis: '100g' },
     isFallback: true,
+  });
+});
+
+test('reads a table that is printed as two halves', () => {
+  const boxes = buildTextBoxes(`
+                       Per 100 g                    Per 100 g
+    Energy (kcal)      454        Protein (g)       6.9
+    Total Fat (g)      13.0       Carbohydrate (g)  77.3`);
+
+  expect(parseLabel(boxes).estimate).toMatchObject({
+    kcal: 454,
+    proteinG: 6.9,
+    carbsG: 77.3,
+    fatG: 13,
   });
 });
 

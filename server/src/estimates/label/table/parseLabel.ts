@@ -1,17 +1,13 @@
 import type { Estimate } from '@weektide/core/api/food';
 import type { TextBox } from '../ocr/ocrEngine';
+import { classifySingleColumn, classifyTableColumns, type ColumnsByBasis } from './basis';
 import { groupIntoColumns } from './columns';
-import {
-  classifySingleColumn,
-  classifyTableColumns,
-  findHeaders,
-  type ColumnsByBasis,
-} from './headers';
+import { findHeaders } from './headers';
 import { detectFormat, type LabelFormat } from './labelFormat';
 import { readColumn, type ColumnValues } from './readColumn';
 import { findRowNames } from './rowNames';
 import { assignRows, type Cell } from './rows';
-import { countDisproportionateValues, findServingG } from './serving';
+import { areColumnsSwapped, countDisproportionateValues, findServingG } from './serving';
 import { tokenizeBoxes } from './tokens';
 import { findInlineColumn, findSplitColumn, findTableColumns } from './valueColumns';
 import { joinWrappedNames } from './wrappedNames';
@@ -53,6 +49,7 @@ function readColumns(
   const mismatchCount = serving && per100g ? countDisproportionateValues(serving, per100g) : 0;
   // One mismatch is a misreading in either column. Several mean another food, such as "with milk".
   if (mismatchCount === 1) return null;
+  if (serving && per100g && areColumnsSwapped(cells, serving, per100g)) return null;
 
   if (serving && mismatchCount === 0) {
     const estimate = buildEstimate(serving, 'serving', findServingG(cells, serving, per100g));
@@ -72,9 +69,12 @@ export function parseLabel(boxes: TextBox[]): LabelReading | null {
   const format = detectFormat(boxes, cells);
   const headers = findHeaders(tokens.terms, cells);
 
+  const tableColumns = findTableColumns(cellColumns);
+  const hasTwoBases = tableColumns.length > 1 && headers.per100g.length > 0;
   const singleColumn = findInlineColumn(cells) ?? findSplitColumn(cellColumns);
-  const columns = singleColumn
-    ? classifySingleColumn(singleColumn, headers, format)
-    : classifyTableColumns(findTableColumns(cellColumns), headers, format);
+  const columns =
+    singleColumn && !hasTwoBases
+      ? classifySingleColumn(singleColumn, headers, format)
+      : classifyTableColumns(tableColumns, headers, format);
   return readColumns(columns, cells, format);
 }

@@ -1,7 +1,13 @@
+import { partition } from 'es-toolkit';
 import { getHorizontalGap, getMeanHeight, type Term, type Tokens } from './tokens';
 import type { TermKind } from './vocabulary';
 
-const HEADER_KINDS: TermKind[] = ['percentHeader', 'per100gHeader', 'perServingHeader'];
+const HEADER_KINDS: TermKind[] = ['percentHeader', 'per100gHeader'];
+/** These can be the second line of a name: "Calories / per serving", "Fat / - total". */
+const CONTINUED_KINDS: Partial<Record<TermKind, TermKind[]>> = {
+  perServingHeader: ['energy'],
+  total: ['fat', 'carbs'],
+};
 const QUALIFIER_KINDS: TermKind[] = ['saturatedFat', 'otherNutrient'];
 /** In line heights. A term matches a word stem, so the gap includes the rest of the word. */
 const MAX_QUALIFIER_GAP = 4;
@@ -21,11 +27,22 @@ function isQualifiedBy(term: Term, qualifier: Term, { amounts }: Tokens): boolea
   return isOnSameLine && !hasAmountBetween;
 }
 
+function isContinuedBy(name: Term, term: Term): boolean {
+  const lineOffset = (term.centerY - name.centerY) / getMeanHeight(name, term);
+  const isNextLine = lineOffset > 0.4 && lineOffset < 1.6 && getHorizontalGap(name, term) < 0.5;
+  return isNextLine && (CONTINUED_KINDS[term.kind] ?? []).includes(name.kind);
+}
+
 /** Returns the terms that name a row: no column header, and not the "Fat" of "Saturated Fat". */
 export function findRowNames(tokens: Tokens): Term[] {
-  return tokens.terms.filter(
+  const terms = tokens.terms.filter(
     (term) =>
       !HEADER_KINDS.includes(term.kind) &&
       !tokens.terms.some((qualifier) => isQualifiedBy(term, qualifier, tokens)),
   );
+  const [continuations, names] = partition(terms, ({ kind }) => kind in CONTINUED_KINDS);
+  const secondLines = continuations.flatMap((term) =>
+    names.filter((name) => isContinuedBy(name, term)).map(({ kind }) => ({ ...term, kind })),
+  );
+  return [...names, ...secondLines];
 }

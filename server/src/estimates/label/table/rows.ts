@@ -1,6 +1,6 @@
-import { minBy, sumBy } from 'es-toolkit';
+import { memoize, minBy, sumBy } from 'es-toolkit';
 import type { TextBox } from '../ocr/ocrEngine';
-import { getAspectRatio } from '../ocr/rectangle';
+import { estimateSlope } from './slope';
 import { getHorizontalGap, getMeanHeight, type Amount, type Span, type Term } from './tokens';
 import type { TermKind } from './vocabulary';
 
@@ -20,27 +20,19 @@ interface RowCandidate {
   horizontalGap: number;
 }
 
+type SlopeGetter = (span: Span) => number;
+
 const MAX_ROW_DISTANCE = 0.6;
 const MAX_INLINE_GAP = 1.5;
 const COST_PER_HORIZONTAL_GAP = 0.02;
 const COLUMN_SHIFTS = [0, -0.15, 0.15, -0.3, 0.3, -0.45, 0.45, -0.6, 0.6];
-const MIN_BASELINE_ASPECT_RATIO = 2.5;
 
-/** Returns the mean slope of the text lines, weighted towards long ones near `span`. */
-function estimateSlope(boxes: TextBox[], span: Span): number {
-  const lines = boxes.filter((box) => getAspectRatio(box) >= MIN_BASELINE_ASPECT_RATIO);
-  if (lines.length === 0) return 0;
-  const getWeight = (line: TextBox): number =>
-    (line.width /
-      Math.hypot(line.centerX - span.centerX, line.centerY - span.centerY, line.width)) **
-    2;
-  return sumBy(lines, (line) => getWeight(line) * Math.sin(line.angle)) / sumBy(lines, getWeight);
-}
-
-function listRowCandidates(amount: Amount, anchors: Term[], slope: number): RowCandidate[] {
+function listRowCandidates(amount: Amount, anchors: Term[], getSlope: SlopeGetter): RowCandidate[] {
   const anchorsToLeft = anchors.filter((anchor) => anchor.centerX < amount.left);
   const sameBoxAnchors = anchorsToLeft.filter((anchor) => anchor.box === amount.box);
   return (sameBoxAnchors.length > 0 ? sameBoxAnchors : anchorsToLeft).map((anchor) => {
+    // The mean of the slopes at both ends is exact for a row that bends as a parabola.
+    const slope = (getSlope(anchor) + getSlope(amount)) / 2;
     const expectedY = anchor.centerY + slope * (amount.centerX - anchor.centerX);
     return {
       anchor,
@@ -70,10 +62,10 @@ function buildCell(amount: Amount, candidates: RowCandidate[], columnShift: numb
 }
 
 /** A curved package displaces a whole column, so this picks the one shift that fits all its rows. */
-function alignColumn(column: Amount[], anchors: Term[], boxes: TextBox[]): Cell[] {
+function alignColumn(column: Amount[], anchors: Term[], getSlope: SlopeGetter): Cell[] {
   const entries = column.map((amount) => ({
     amount,
-    candidates: listRowCandidates(amount, anchors, estimateSlope(boxes, amount)),
+    candidates: listRowCandidates(amount, anchors, getSlope),
   }));
   const alignments = COLUMN_SHIFTS.map((shift) => {
     const cells = entries.map(({ amount, candidates }) => buildCell(amount, candidates, shift));
@@ -84,9 +76,10 @@ function alignColumn(column: Amount[], anchors: Term[], boxes: TextBox[]): Cell[
 
 /** `columns` run from left to right, and the cells of each are anchors for the next. */
 export function assignRows(columns: Amount[][], terms: Term[], boxes: TextBox[]): Cell[][] {
+  const getSlope = memoize((span: Span) => estimateSlope(boxes, span));
   const anchors = [...terms];
   return columns.map((column) => {
-    const cells = alignColumn(column, anchors, boxes);
+    const cells = alignColumn(column, anchors, getSlope);
     anchors.push(...cells.flatMap(({ kind, ...cell }) => (kind ? [{ ...cell, kind }] : [])));
     return cells;
   });

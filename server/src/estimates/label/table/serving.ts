@@ -43,3 +43,14 @@ export function findServingG(
   // Each of the three macronutrients can be rounded up by 0.5 g.
   return listWeightsG(['servingSize']).find((grams) => grams >= nutrientG - 1.5);
 }
+
+/** Whether a printed weight fits only if the headers were matched to the wrong columns. */
+export function areColumnsSwapped(
+  cells: Cell[],
+  serving: ColumnValues,
+  per100g: ColumnValues,
+): boolean {
+  return (
+    !findServingG(cells, serving, per100g) && findServingG(cells, per100g, serving) !== undefined
+  );
+}

@@ -27,7 +27,9 @@ function locateRange(box: TextBox, textLength: number, { start, end }: TextRange
   const left = box.centerX + box.width * (start / textLength - 0.5);
   const right = box.centerX + box.width * (end / textLength - 0.5);
   const centerX = (left + right) / 2;
-  const centerY = box.centerY + (centerX - box.centerX) * Math.sin(box.angle);
+  const offsetX = centerX - box.centerX;
+  const centerY =
+    box.centerY + offsetX * Math.sin(box.angle) + box.bend * ((2 * offsetX) / box.width) ** 2;
   return { box, left, right, centerX, centerY };
 }
 

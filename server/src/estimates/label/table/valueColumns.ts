@@ -78,7 +78,13 @@ export function findInlineColumn(allCells: Cell[]): ValueColumn | null {
     (cell) =>
       isEnergy(cell) && Math.abs(cell.centerY - topEnergyCell.centerY) < 1.5 * cell.box.height,
   );
-  return { cells, topCell, energyCells: energyRow };
+  // A further number without a unit is another column, or calories from fat.
+  const firstCell = minBy(energyRow, ({ left }) => left);
+  return {
+    cells,
+    topCell,
+    energyCells: energyRow.filter((cell) => cell.unit || cell === firstCell),
+  };
 }
 
 /** Returns the values of a one-column table that is printed as two halves side by side, or null. */

@@ -8,6 +8,7 @@ export type TermKind =
   | 'sugars'
   | 'saturatedFat'
   | 'otherNutrient'
+  | 'total'
   | 'servingSize'
   | 'percentHeader'
   | 'per100gHeader'
@@ -32,13 +33,13 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
       '(?:calories|cal\\.?|energy) ?fro?m|from ?fat|fat ?cal|calories ?per ?gram|calorie ?(?:diet|needs)',
       'calories ?a ?day|net ?carb|other ?carb|(?:mono|poly|poli)[ -]?[ui]n|[ui]nsat|ungesatt|trans',
       `${allowOneError('cholest')}|${allowOneError('sodium')}|sodio|natrium|potass|calci|vitam|iron`,
-      'starch|amidon|omega|added|includes|salt|salz|zout|\\b(?:sel|sale?|sol)\\b',
+      'starch|amidon|omega|added|includes|salt|salz|zout|\\b(?:sel|sale?|sol)(?![a-z])',
     ],
   ],
   [
     'saturatedFat',
     [
-      `${allowOneError('saturat')}|atur[ae]t|urated|satur|\\bsat\\b|satfat|fatty|acid[eio]s? ?gra`,
+      `${allowOneError('saturat')}|atur[ae]t|urated|satur|\\bsat(?![a-z])|satfat|fatty|acid[eio]s? ?gra`,
       'gesatt|fettsa|verzadigd|vetzur|m[ae]+tt[aeo]|zasic|nasic|nasyc|telitett|tyydytt',
     ],
   ],
@@ -52,7 +53,10 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
   ['fiber', ['fib(?:er|r[ae])|dietary|ballast|vezel|vlakn|blonnik|kuitu']],
   [
     'energy',
-    [`${allowOneError('calorie')}|${allowOneError('energy')}|energ|nergy|alories|brennwert`],
+    [
+      `${allowOneError('calorie')}|${allowOneError('energy')}|energ|nergy|alories|brennwert`,
+      '^\\(?kcal\\)?$',
+    ],
   ],
   [
     'fat',
@@ -73,6 +77,7 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
       `${allowOneError('protein')}|rotein|protid|eiwei|eiwit|bia[lt]ko|bj?elan|beljak|bilkov|bielkov|feherje`,
     ],
   ],
+  ['total', ['^\\W*total\\W*$']],
   ['percentHeader', ['(?<=%\\)? ?)(?:[rg]da|ri|dv|vd|di)']],
   ['per100gHeader', ['(?:per|pro|pour|por|para|je|na|/) ?[1il][0o]{2} ?(?:[gq9]|m[l1i]?|$)']],
   ['servingSize', ['erv(?:ing|e|\\.)? ?siz?e|serving ?[=:]|^(?:per|pour|par)(?= ?\\d)']],

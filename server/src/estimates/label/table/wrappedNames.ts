@@ -9,7 +9,7 @@ const TRAILING_NAME_PATTERN = /(?<=\d.*(?:[,;:•·]|[g)]\.))[^\d,;:•·]+:?$/;
 
 function findNextLine(box: TextBox, boxes: TextBox[]): TextBox | undefined {
   const boxesBelow = boxes.filter(
-    (other) => other.centerY > box.centerY + box.height / 2 && getGap(box, other) < box.height / 2,
+    (other) => other.centerY > box.centerY + box.height / 2 && getGap(box, other) < box.height,
   );
   return minBy(boxesBelow, ({ centerX, centerY, width }) => centerX - width / 2 + centerY);
 }
