@@ -50,6 +50,12 @@ export async function startTestServer(getOverrides = () => ({})) {
     database,
     databaseUrl: temporaryDatabase.url,
     dependencies,
+    /** The variables that point a command at this server's storage. */
+    environment: {
+      DATABASE_URL: temporaryDatabase.url,
+      AUTH_SECRET: dependencies.authSecret,
+      MEDIA_DIRECTORY: dependencies.mediaDirectory,
+    },
     inbox,
     logLines,
     advanceClock(duration) {

@@ -146,7 +146,7 @@ test('registers no file that is not a photo', async () => {
 test('the command deletes again an account that the log on standard input names', async () => {
   const input = JSON.stringify({ level: 30, deletedUserId: user.userId });
 
-  const result = runScript(server, 'restore/finishRestore.cli.ts', { input });
+  const result = runScript('restore/finishRestore.cli.ts', server.environment, { input });
 
   expect(result).toMatchObject({ status: 0, stdout: expect.stringContaining('replayed: 1\n') });
   expect((await user.request('GET', '/sync')).json().code).toBe('account_deleted');
@@ -155,7 +155,7 @@ test('the command deletes again an account that the log on standard input names'
 test('the command fails without a log, and changes nothing', async () => {
   const previousEpoch = await getEpoch();
 
-  const result = runScript(server, 'restore/finishRestore.cli.ts', { input: '' });
+  const result = runScript('restore/finishRestore.cli.ts', server.environment, { input: '' });
 
   expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining("server's log") });
   expect(await getEpoch()).toBe(previousEpoch);
