@@ -10,6 +10,8 @@ export const signInResponseSchema = z.object({
   token: z.string(),
   userId: z.uuid(),
   databaseEpoch: z.string(),
+  /** Present if the request had a `previousUserId`. */
+  isPreviousUserDeleted: z.boolean().optional(),
 });
 export type SignInResponse = z.infer<typeof signInResponseSchema>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MAX_WRITES_PER_PUSH = 500;
 export const MAX_RECORDS_PER_PAGE = 1000;
+export const MAX_PAYLOAD_BYTES = 32 * 1024;
 
 /** `type` is any string, so that an older app stores the record types of a newer one. */
 export const writeSchema = z.object({
@@ -14,6 +15,10 @@ export const writeSchema = z.object({
   payload: z.record(z.string(), z.unknown()).nullable(),
 });
 export type Write = z.infer<typeof writeSchema>;
+
+export function isPayloadTooLarge({ payload }: Write): boolean {
+  return new TextEncoder().encode(JSON.stringify(payload)).length > MAX_PAYLOAD_BYTES;
+}
 
 const writeResultSchema = z.object({
   writeId: z.string(),

@@ -125,6 +125,18 @@ test('a signed-out phone does not resend the records of a deleted account', asyn
   expect(listWaterMl(second)).toEqual([]);
 });
 
+test('an oversized record does not block the records behind it', async () => {
+  const phone = await createOfflinePhone();
+  const payload = { date: '2027-01-08', ml: 500, importedField: 'x'.repeat(20_000_000) };
+  writeRecord(phone, { type: 'water', id: randomUUID(), payload });
+  addWater(phone, 250);
+
+  await syncInOrder(phone);
+
+  expect(getSession(phone).sync.status.getState().rejectedCount).toBe(1);
+  expect(listWaterMl(await createOfflinePhone())).toEqual([250]);
+});
+
 test('a phone refills an account that a server restore lost', async () => {
   const phone = await createOfflinePhone();
   addWater(phone, 250);

@@ -1,6 +1,6 @@
 import { and, arrayContains, desc, eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
-import type { Database } from '../db/database';
+import { runTransaction, type Database } from '../db/database';
 import { foods, IS_POPULAR_PRODUCT, IS_SURVEY_FOOD, type FoodRow } from '../db/schema/foods';
 import type { FoodEntry } from './foodEntry';
 import { parseQuery } from './searchTerms';
@@ -37,7 +37,7 @@ export async function searchImportedFoods(database: Database, query: string): Pr
   const { prefixes, wholeWords } = parseQuery(query);
   if (prefixes.length === 0) return [];
 
-  const rows = await database.transaction(async (transaction) => {
+  const rows = await runTransaction(database, async (transaction) => {
     await transaction.execute(SEARCH_PLANNER_SETTINGS);
     const isMatch = arrayContains(foods.searchTerms, prefixes);
     // The branches run in order, so the largest index is read only if the others leave room.

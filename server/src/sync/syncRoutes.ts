@@ -1,4 +1,5 @@
 import {
+  MAX_PAYLOAD_BYTES,
   MAX_WRITES_PER_PUSH,
   pullResponseSchema,
   pushResponseSchema,
@@ -10,7 +11,7 @@ import type { Context } from '../context';
 import type { RouteScope } from '../http/routes';
 import { pullRecords } from './pull';
 import { preparePush } from './push';
-import { MAX_PAYLOAD_BYTES, validateWrite } from './validateWrite';
+import { validateWrite } from './validateWrite';
 
 const MAX_WRITE_METADATA_BYTES = 1024;
 

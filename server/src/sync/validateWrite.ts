@@ -1,8 +1,7 @@
-import { writeSchema, type Write } from '@weektide/core/api/sync';
+import { isPayloadTooLarge, writeSchema, type Write } from '@weektide/core/api/sync';
 import { isRecordType, PAYLOAD_SCHEMAS } from '@weektide/core/records/recordTypes';
 
-// Unknown payload fields are kept, so these two limits are all that bounds them.
-export const MAX_PAYLOAD_BYTES = 32 * 1024;
+/** Unknown payload fields are kept, so only this and the size limit bound them. */
 const MAX_PAYLOAD_DEPTH = 8;
 
 /** A PostgreSQL text column cannot store NUL or a lone surrogate. */
@@ -23,10 +22,7 @@ export function validateWrite(input: unknown): WriteValidation {
   if (!isRecordType(type)) return { rejectionCode: 'unknown_type' };
   if (payload === null) return { write };
 
-  if (
-    !isWithinDepth(payload, MAX_PAYLOAD_DEPTH) ||
-    Buffer.byteLength(JSON.stringify(payload)) > MAX_PAYLOAD_BYTES
-  ) {
+  if (!isWithinDepth(payload, MAX_PAYLOAD_DEPTH) || isPayloadTooLarge(write)) {
     return { rejectionCode: 'payload_too_large' };
   }
   return PAYLOAD_SCHEMAS[type].safeParse(payload).success

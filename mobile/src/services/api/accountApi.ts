@@ -12,10 +12,9 @@ export async function requestSignInCode(http: AxiosInstance, email: string): Pro
 
 export async function verifySignInCode(
   http: AxiosInstance,
-  email: string,
-  code: string,
+  request: { email: string; code: string; previousUserId?: string },
 ): Promise<SignInResponse> {
-  return signInResponseSchema.parse((await http.post('/auth/verify', { email, code })).data);
+  return signInResponseSchema.parse((await http.post('/auth/verify', request)).data);
 }
 
 export async function revokeToken(http: AxiosInstance): Promise<void> {

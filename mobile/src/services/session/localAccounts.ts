@@ -44,17 +44,11 @@ export async function eraseLocalAccount(services: Services, account: LocalAccoun
   await setLocalAccount(services, account.email, null);
 }
 
-/** A new user id under the same epoch means a deletion. Under a new epoch, a restore lost the account. */
-async function wasAccountDeleted(
+export async function findLocalAccount(
   services: Services,
-  account: LocalAccount,
-  signIn: SignInResponse,
-): Promise<boolean> {
-  if (account.userId === signIn.userId) return false;
-  const database = await openAccountDatabase(services, account);
-  const storedEpoch = database.syncStore.getPullState()?.databaseEpoch;
-  database.close();
-  return storedEpoch === signIn.databaseEpoch;
+  email: string,
+): Promise<LocalAccount | undefined> {
+  return (await listLocalAccounts(services)).find((account) => account.email === email);
 }
 
 /** Returns the local account for a sign-in, reusing the files of `email` unless it was deleted. */
@@ -63,8 +57,8 @@ export async function registerLocalAccount(
   email: string,
   signIn: SignInResponse,
 ): Promise<LocalAccount> {
-  let previous = (await listLocalAccounts(services)).find((account) => account.email === email);
-  if (previous && (await wasAccountDeleted(services, previous, signIn))) {
+  let previous = await findLocalAccount(services, email);
+  if (previous && signIn.isPreviousUserDeleted) {
     await eraseLocalAccount(services, previous);
     previous = undefined;
   }

@@ -10,7 +10,12 @@ import type { ApiError } from '../api/apiError';
 import { createHttpClient } from '../api/httpClient';
 import type { Services } from '../services';
 import { readSecureValue, writeSecureValue, type Credentials } from './credentials';
-import { eraseLocalAccount, openAccountDatabase, registerLocalAccount } from './localAccounts';
+import {
+  eraseLocalAccount,
+  findLocalAccount,
+  openAccountDatabase,
+  registerLocalAccount,
+} from './localAccounts';
 import { startSession, type Session } from './session';
 
 export interface SessionManager {
@@ -62,7 +67,8 @@ export function createSessionManager(services: Services): SessionManager {
     },
     requestCode: (email) => requestSignInCode(publicHttp, email),
     async signIn(email, code) {
-      const response = await verifySignInCode(publicHttp, email, code);
+      const previousUserId = (await findLocalAccount(services, email))?.userId;
+      const response = await verifySignInCode(publicHttp, { email, code, previousUserId });
       const account = await registerLocalAccount(services, email, response);
       const credentials = { ...account, token: response.token };
       await writeSecureValue(secureStore, 'credentials', credentials);

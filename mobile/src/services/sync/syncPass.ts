@@ -1,7 +1,10 @@
 import {
+  isPayloadTooLarge,
   MAX_WRITES_PER_PUSH,
   pullResponseSchema,
   pushResponseSchema,
+  type Write,
+  type WriteResult,
 } from '@weektide/core/api/sync';
 import type { AxiosInstance } from 'axios';
 import type { SyncStore } from '@/db/syncStore';
@@ -13,11 +16,23 @@ interface SyncPassOptions {
   onProgress: (pulledCount: number) => void;
 }
 
+/** Rejects an oversized write without sending it, because the server could refuse the whole body. */
+async function pushWrites(http: AxiosInstance, writes: Write[]): Promise<WriteResult[]> {
+  const oversizedWrites = writes.filter(isPayloadTooLarge);
+  if (oversizedWrites.length > 0) {
+    return oversizedWrites.map(({ writeId }) => ({
+      writeId,
+      status: 'rejected',
+      code: 'payload_too_large',
+    }));
+  }
+  return pushResponseSchema.parse((await http.post('/sync', { writes })).data).results;
+}
+
 async function pushPendingWrites({ http, syncStore, onProgress }: SyncPassOptions): Promise<void> {
   let writes = syncStore.listPendingWrites(MAX_WRITES_PER_PUSH);
   while (writes.length > 0) {
-    const response = await http.post('/sync', { writes });
-    syncStore.storePushResults(writes, pushResponseSchema.parse(response.data).results);
+    syncStore.storePushResults(writes, await pushWrites(http, writes));
     onProgress(0);
     writes = syncStore.listPendingWrites(MAX_WRITES_PER_PUSH);
   }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { databaseUrlSchema, parseEnvironment } from '../../config';
 import { connectDatabase, migrateDatabase, type Database } from '../../db/database';
+import { getRootMessage } from '../../rootCause';
 import { importFoods, type ImportCounts } from './importFoods';
 
 const PROGRESS_INTERVAL_MS = 5000;
@@ -13,13 +14,6 @@ function formatCount(count: number): string {
 function formatProgress({ readCount, importedCount }: ImportCounts): string {
   const skippedCount = readCount - importedCount;
   return `  ${formatCount(readCount)} read, ${formatCount(importedCount)} imported, ${formatCount(skippedCount)} skipped`;
-}
-
-/** Uses the innermost cause, because Drizzle's own message quotes a whole batch. */
-function formatError(error: unknown): string {
-  if (error instanceof AggregateError) return error.errors.map(formatError).join('; ');
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? formatError(error.cause) : error.message;
 }
 
 async function importFile(database: Database, filePath: string): Promise<void> {
@@ -51,7 +45,7 @@ async function runImport(filePaths: string[]): Promise<void> {
   const database = connectDatabase(DATABASE_URL, (error) => console.error(error.message));
   try {
     await migrateDatabase(database).catch((error: unknown) => {
-      throw new Error(`cannot migrate the database in DATABASE_URL (${formatError(error)})`);
+      throw new Error(`cannot migrate the database in DATABASE_URL (${getRootMessage(error)})`);
     });
     for (const filePath of filePaths) {
       // npm runs scripts in the repository root, and passes the caller's directory in INIT_CWD.
@@ -65,6 +59,6 @@ async function runImport(filePaths: string[]): Promise<void> {
 try {
   await runImport(process.argv.slice(2));
 } catch (error) {
-  console.error(`Import failed: ${formatError(error)}`);
+  console.error(`Import failed: ${getRootMessage(error)}`);
   process.exitCode = 1;
 }
