@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import type { Readable, Transform } from 'node:stream';
+import { pipeline, type Readable, type Transform } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { JSONParser, type ParsedElementInfo } from '@streamparser/json-node';
 import splitLines from 'split2';
@@ -15,8 +15,16 @@ const MAX_LINE_LENGTH = 20_000_000;
 /** Yields null for a malformed record. */
 type SourceFoods = AsyncGenerator<SourceFood | null>;
 
+/** Errors of both streams reach the reader. `Readable.compose` can leave a gunzip error uncaught. */
+function pipeThrough(input: Readable, transform: Transform): Readable {
+  return pipeline(input, transform, (error) => {
+    if (error) transform.destroy(error);
+  });
+}
+
 async function* readUsdaJson(input: Readable): SourceFoods {
-  const elements: AsyncIterable<ParsedElementInfo> = input.compose<Transform>(
+  const elements: AsyncIterable<ParsedElementInfo> = pipeThrough(
+    input,
     new JSONParser({ paths: ['$.SurveyFoods.*', '$.BrandedFoods.*'], keepStack: false }),
   );
   for await (const { value, stack } of elements) {
@@ -45,7 +53,8 @@ function parseOpenFoodFactsLine(line: string): SourceFood | null {
 }
 
 async function* readOpenFoodFactsLines(input: Readable): SourceFoods {
-  const lines: AsyncIterable<string> = input.compose<Transform>(
+  const lines: AsyncIterable<string> = pipeThrough(
+    input,
     splitLines({ maxLength: MAX_LINE_LENGTH }),
   );
   for await (const line of lines) {
@@ -62,7 +71,7 @@ export function readDownload(filePath: string): SourceFoods {
     case '.json':
       return readUsdaJson(createReadStream(filePath));
     case '.gz':
-      return readOpenFoodFactsLines(createReadStream(filePath).compose<Transform>(createGunzip()));
+      return readOpenFoodFactsLines(pipeThrough(createReadStream(filePath), createGunzip()));
     case '.jsonl':
       return readOpenFoodFactsLines(createReadStream(filePath));
     default:
