@@ -2,7 +2,8 @@ import { addCalendarDays } from '../src/calendar/calendarDate';
 import { createFormatter } from '../src/format/formatter';
 import { buildReportDocument } from '../src/report/export/reportDocument';
 import { buildReport } from '../src/report/report';
-import { buildDose, buildPlan, buildProfile } from './builders';
+import { getSideEffectId } from '../src/symptoms/symptoms';
+import { buildDose, buildPlan, buildProfile, buildSideEffect } from './builders';
 
 export const formatter = createFormatter('en-US', false);
 
@@ -18,6 +19,11 @@ export function buildWeights({
     date: addCalendarDays(from, index * intervalDays),
     kg: startKg + index * stepKg,
   }));
+}
+
+export function buildSideEffectRecord(fields) {
+  const payload = buildSideEffect(fields);
+  return { type: 'sideEffect', id: getSideEffectId(payload), payload };
 }
 
 /** Returns the report of January to March 2027. By default it has one dose, on 1 January. */

@@ -1,14 +1,14 @@
 import { addCalendarDays } from '@weektide/core/calendar/calendarDate';
 import { getCalendarDate } from '@weektide/core/calendar/timeZone';
-import { COMMON_SYMPTOMS, getSideEffectId } from '@weektide/core/symptoms/symptoms';
+import { COMMON_SYMPTOMS } from '@weektide/core/symptoms/symptoms';
 import {
   buildDose,
   buildMeal,
   buildPlan,
   buildProfile,
-  buildSideEffect,
   buildTargets,
 } from '@weektide/core/test/builders';
+import { buildSideEffectRecord } from '@weektide/core/test/reportFixtures';
 
 const TODAY = getCalendarDate(new Date(), 'America/New_York');
 const SAXENDA = { drug: 'liraglutide', productId: 'saxenda' };
@@ -41,11 +41,6 @@ export function buildWeighIns({ daysAgo, dayCount, startKg, dailyChangeKg }) {
     const kg = startKg + index * dailyChangeKg + 0.4 * Math.sin(index ** 2);
     return { type: 'weight', id: date, payload: { date, kg } };
   });
-}
-
-function buildSideEffectRecord(fields) {
-  const payload = buildSideEffect(fields);
-  return { type: 'sideEffect', id: getSideEffectId(payload), payload };
 }
 
 /** Daily dosing, 19 dose changes, every listed symptom, typed ones, and notes of the maximum length. */

@@ -17,16 +17,16 @@ export interface Fact {
 }
 
 function listDoseFacts({ latestPeriod, doses }: Report, formatter: Formatter): Fact[] {
-  if (!latestPeriod) return [{ label: 'Doses taken', value: 'None logged' }];
+  if (!latestPeriod) return [{ label: 'Doses', value: 'None logged' }];
   const { firstDose, lastDose } = latestPeriod;
   return [
     {
       label: 'Latest dose',
       value: formatMedication(lastDose, formatter),
-      detail: `Since ${formatter.formatDate(firstDose.date, 'shortWithYear')}`,
+      detail: `First logged on ${formatter.formatDate(firstDose.date, 'shortWithYear')}`,
     },
     {
-      label: 'Doses taken',
+      label: 'Doses logged',
       value: formatCount(doses.length, 'dose'),
       detail: `Last on ${formatter.formatDate(lastDose.date, 'shortWithYear')}`,
     },

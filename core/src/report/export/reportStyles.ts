@@ -14,7 +14,8 @@ export const REPORT_STYLES = /* CSS */ `
   h2 small { margin-left: 6px; font-size: 10px; font-weight: 400; }
   small, dl, th, footer { color: #475569; }
   dl { display: flex; flex-wrap: wrap; }
-  dl div { width: 33.3%; padding: 9px 8px 0 0; }
+  dl div { width: 32%; padding: 9px 8px 0 0; }
+  dl div:nth-child(3n + 1) { width: 36%; }
   dl b { display: block; color: #0f172a; font-size: 14px; line-height: 19px; }
   strong { display: block; margin-top: 6px; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }

@@ -29,7 +29,7 @@ export function buildPeriodTable(
   ]);
   return {
     title: 'Dose changes',
-    headers: ['Dose', 'Started', 'Doses in period', 'Weight per week', 'Side effects'],
+    headers: ['Dose', 'First logged', 'Doses in period', 'Weight per week', 'Side effects'],
     rows: rows.reverse(),
   };
 }

@@ -22,8 +22,8 @@ test('the text has every section of the report', () => {
 Jan 1, 2027 – Mar 31, 2027
 All entries were logged by the patient
 
-Latest dose: Wegovy 1 mg. Since Jan 2, 2027
-Doses taken: 1 dose. Last on Jan 2, 2027
+Latest dose: Wegovy 1 mg. First logged on Jan 2, 2027
+Doses logged: 1 dose. Last on Jan 2, 2027
 Side effects: On 2 days. Strong on 1 day
 Latest weight: 92 kg. BMI 23 on Jan 16, 2027
 Change in this period: +1 kg. From 91 kg on Jan 2, 2027
@@ -37,7 +37,7 @@ BEFORE THE FIRST LOGGED DOSE
 - Jan 1, 2027 · Symptom: Headache · Rating: Mild
 
 DOSE CHANGES
-- Wegovy 1 mg · Started: Jan 2, 2027 · Doses in period: 1 · Weight per week: +0.5 kg · Side effects: strong, 1 time
+- Wegovy 1 mg · First logged: Jan 2, 2027 · Doses in period: 1 · Weight per week: +0.5 kg · Side effects: strong, 1 time
 
 AVERAGE INTAKE
 - Calories · Per day: 1,500 kcal · Days logged: 2
@@ -56,6 +56,6 @@ test('without data, the text says that nothing was logged', () => {
   const document = buildTestDocument({ doses: [] }, { from: '2027-02-01' });
 
   expect(renderReportText(document)).toContain(
-    'Doses taken: None logged\nSide effects: None logged\nWeight: No weigh-ins\n\nWeektide',
+    'Doses: None logged\nSide effects: None logged\nWeight: No weigh-ins\n\nWeektide',
   );
 });

@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@weektide/core/calendar/calendarDa
 import { listDosePeriods } from '@weektide/core/progress/dosePeriods';
 import type { Profile } from '@weektide/core/records/profile';
 import { LOG_TYPES } from '@weektide/core/records/recordTypes';
-import { buildReport, type Report, type ReportFilter } from '@weektide/core/report/report';
+import type { ReportSources } from '@weektide/core/report/report';
 import { buildReportEntry, type ReportEntry } from '@weektide/core/report/reportEntries';
 import type { RecordReader } from '@/db/recordReader';
 import { readAllDoses } from '../progress/treatmentHistory';
@@ -17,14 +17,13 @@ export function readFirstDate(records: RecordReader, startDate: CalendarDate): C
   );
 }
 
-export function readReport(
+export function readReportSources(
   records: RecordReader,
   profile: Profile,
-  filter: ReportFilter,
+  range: DateRange,
   timeZone: string,
-): Report {
-  const range = { from: filter.from, to: filter.to };
-  const sources = {
+): ReportSources {
+  return {
     profile,
     plans: records.listAll('medicationPlan').map(({ payload }) => payload),
     doses: readAllDoses(records, timeZone),
@@ -32,7 +31,6 @@ export function readReport(
     weighIns: records.listInRange('weight', range).map(({ payload }) => payload),
     dailyIntake: records.listDailyIntake(range),
   };
-  return buildReport(sources, filter);
 }
 
 /** Returns the side effects in `range`, oldest first, without the rest of a report. */

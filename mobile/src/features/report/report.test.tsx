@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDose } from '@weektide/core/test/builders';
+import { buildSideEffectRecord } from '@weektide/core/test/reportFixtures';
 import {
   chooseOption,
   openRoute,
@@ -8,7 +9,7 @@ import {
   runAndSettle,
 } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { buildSideEffectRecord, openReport } from '../../../test/reportFlow';
+import { openReport } from '../../../test/reportFlow';
 
 const NOTE = `<script>alert("x")</script> it's 🤢 غثيان`;
 /** Nausea on day 1 after 0.5 mg, and on day 2 after the 1 mg reported in onboarding. */

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildMeal } from '@weektide/core/test/builders';
+import { buildSideEffectRecord } from '@weektide/core/test/reportFixtures';
 import { doubleTapButton, pressButton, runAndSettle } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { buildSideEffectRecord, openReport } from '../../../test/reportFlow';
+import { openReport } from '../../../test/reportFlow';
 
 async function openReportToShare(options) {
   const phone = await renderApp({ records: [buildSideEffectRecord()], ...options });
