@@ -1,13 +1,10 @@
 import type { TreatmentHistory } from '@weektide/core/progress/weightChart';
-import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, type ReactElement } from 'react';
-import { Card } from '@/design/components/Card';
-import { ListRow } from '@/design/components/ListRow';
 import { Screen } from '@/design/components/Screen';
 import { useLocale, useToday } from '@/services/calendar/calendarContext';
 import { useProfile } from '@/services/records/usePlan';
 import { useRecordQuery } from '@/services/records/useRecords';
+import { ReportLinkCard } from '../medication/ReportLinkCard';
 import { ByDoseCard } from './ByDoseCard';
 import { GoalCard } from './GoalCard';
 import { IntakeWeekCard } from './IntakeWeekCard';
@@ -38,14 +35,7 @@ export function ProgressScreen(): ReactElement {
       <GoalCard weightKg={weightKg} />
       <MaintenanceCard weightKg={weightKg} />
       <WeightChartCard history={history} />
-      <Card>
-        <ListRow
-          icon={FileText}
-          title="Report for your appointment"
-          subtitle="Side effects, doses and weight"
-          onPress={() => router.navigate('/report')}
-        />
-      </Card>
+      <ReportLinkCard />
       <StatTiles weightKg={weightKg} />
       <ByDoseCard history={history} />
       <IntakeWeekCard />
