@@ -14,7 +14,7 @@ const MAX_WORKER_COUNT = 4;
 const MAX_SCANS_PER_WORKER = 4;
 const WORKER_IDLE_TIMEOUT_MS = 5 * 60_000;
 const MAX_IMAGE_SIDE_PX = 1600;
-const RETRY_AFTER_SECONDS = 10;
+const RETRY_DELAY_SECONDS = 10;
 
 async function decodeImage(image: Buffer): Promise<ScanTask['pixels']> {
   const { data, info } = await sharp(image)
@@ -52,14 +52,10 @@ export function createLabelEstimator(): LabelEstimator & { close: () => Promise<
   return {
     async estimate({ image }, signal) {
       if (scanCount >= workerCount * MAX_SCANS_PER_WORKER) {
-        throw new HttpError(
-          503,
-          'estimator_busy',
-          `The queue is full with ${scanCount} label scans`,
-          {
-            retryAfterSeconds: RETRY_AFTER_SECONDS,
-          },
-        );
+        const message = `The queue is full with ${scanCount} label scans`;
+        throw new HttpError(503, 'estimator_busy', message, {
+          retryAfterSeconds: RETRY_DELAY_SECONDS,
+        });
       }
       scanCount++;
       try {

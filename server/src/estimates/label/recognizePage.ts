@@ -16,7 +16,7 @@ function normalizeShortLine(line: TextLine): TextLine {
   return { ...line, width: Math.max(line.width, line.height), angle: 0 };
 }
 
-/** Whether `line` touches `box`, or lies to its left as the name of a row does. */
+/** Whether `box` is a table cell and `line` touches it or is on its left, as a row name is. */
 function isRelatedTo(line: TextLine, box: TextBox): boolean {
   const isOnSameRow = Math.abs(line.centerY - box.centerY) < 0.7 * box.height;
   const isCell = getAspectRatio(box) <= MAX_CELL_ASPECT_RATIO;
@@ -26,9 +26,8 @@ function isRelatedTo(line: TextLine, box: TextBox): boolean {
 /** Lower is earlier. Prose is long and far from the table, so it comes last. */
 function getReadingOrder(line: TextLine, nutritionBoxes: TextBox[]): number {
   if (nutritionBoxes.some((box) => isRelatedTo(line, box))) return getAspectRatio(line) / 4;
-  if (nutritionBoxes.some((box) => getGap(line, box) < 2 * box.height))
-    return getAspectRatio(line) / 2;
-  return getAspectRatio(line);
+  const isNear = nutritionBoxes.some((box) => getGap(line, box) < 2 * box.height);
+  return getAspectRatio(line) / (isNear ? 2 : 1);
 }
 
 /**

@@ -39,31 +39,32 @@ export function findPercentColumns(columns: ValueColumn[], headers: Headers): Va
   );
 }
 
-function findColumnOfHeader(
+/** Headers that are wider than their columns are displaced from them, but keep their order. */
+function findColumnByOrder(
   header: Span,
   columns: ValueColumn[],
   servingHeaders: Span[],
 ): ValueColumn | undefined {
-  const nearestColumn = findColumnAt(columns, header);
-  if (nearestColumn && isDirectlyAbove(header, nearestColumn)) return nearestColumn;
-
-  // Headers that are wider than their columns are displaced, but keep their order.
   const servingHeader = minBy(
     servingHeaders.filter(
       ({ centerY }) => Math.abs(centerY - header.centerY) < 1.5 * header.box.height,
     ),
     ({ centerX }) => centerX,
   );
-  if (!servingHeader) return nearestColumn;
+  if (!servingHeader) return findColumnAt(columns, header);
   return columns[header.centerX < servingHeader.centerX ? 0 : 1];
 }
 
 export function findPer100gColumns(columns: ValueColumn[], headers: Headers): ValueColumn[] {
+  const alignedColumns = columns.filter((column) =>
+    headers.per100g.some((header) => isDirectlyAbove(header, column)),
+  );
+  if (alignedColumns.length > 0) return alignedColumns;
   return columns.filter((column) =>
     headers.per100g.some(
       (header) =>
         isAbove(header, column) &&
-        findColumnOfHeader(header, columns, headers.perServing) === column,
+        findColumnByOrder(header, columns, headers.perServing) === column,
     ),
   );
 }

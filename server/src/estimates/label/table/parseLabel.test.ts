@@ -119,6 +119,12 @@ test('reads a table that is printed as two halves', () => {
   });
 });
 
+test('reads a label whose zeros are all recognized as letters', () => {
+  const boxes = buildTextBoxes('NutritionFacts\nCaloriesO\nTotalFatOg\nTotalCarb.Og\nProtein Dg');
+
+  expect(parseLabel(boxes).estimate).toMatchObject({ kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 });
+});
+
 test('ignores the reference values in a footnote', () => {
   const footnote = `Protein 3g
       Calories:                  2,000

@@ -17,9 +17,15 @@ const UNIT_PATTERNS: [Unit, string][] = [
   ['percent', '%'],
 ];
 
-/** A number, or letters that resemble digits directly before "g", as in "Og" and "l.Sg". */
-const DIGITS_PATTERN =
-  '(?:(?<![a-z])(?:[ol]|s(?=g))|\\d)[\\dol]{0,2}(?:[.,][\\dols]{1,2})?(?= ?g(?![a-z]))|\\d(?:\\d|o(?![a-z]))*(?:(?:[,·]|\\. ?)\\d+)?';
+const DIGITS_PATTERN = [
+  // Letters that resemble digits count directly before "g", as in "og" and "l.sg".
+  /(?:(?<![a-z])(?:[ol]|[sd](?=g))|\d)[\dol]{0,2}(?:[.,][\dols]{1,2})?(?= ?g(?![a-z]))/,
+  /\d(?:\d|o(?![a-z]))*(?:(?:[,·]|\. ?)\d+)?/,
+  // The zero of "calories o".
+  /(?<![a-z])o$/,
+]
+  .map(({ source }) => source)
+  .join('|');
 
 const QUANTITY_PATTERN = new RegExp(
   `(?<digits>${DIGITS_PATTERN})(?: ?(?:${UNIT_PATTERNS.map(([unit, pattern]) => `(?<${unit}>${pattern})`).join('|')}))?`,
@@ -29,7 +35,7 @@ const NEGLIGIBLE_PATTERN = /^\s*(?:traces?|nil|negligible)\s*$/;
 
 function normalizeDigits(text: string, unit: Unit | null): string {
   const digits = text
-    .replaceAll('o', '0')
+    .replace(/[od]/g, '0')
     .replaceAll('l', '1')
     .replaceAll('s', '5')
     .replace(/[.,·] ?/, '.');

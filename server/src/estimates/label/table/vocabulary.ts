@@ -24,7 +24,8 @@ function allowOneError(word: string): string {
 
 /**
  * Patterns for lowercase text without diacritics, in the main languages of Latin-script labels.
- * OCR drops spaces, so they are optional. At one position, an earlier entry wins over a later one.
+ * Most are word stems, which survive inflection and a cropped first letter. OCR drops spaces, so
+ * they are optional. At one position, an earlier entry wins over a later one.
  */
 const TERM_PATTERNS: [TermKind, string[]][] = [
   [
@@ -54,7 +55,7 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
   [
     'energy',
     [
-      `${allowOneError('calorie')}|${allowOneError('energy')}|energ|nergy|alories|brennwert`,
+      `${allowOneError('calorie')}s?|${allowOneError('energy')}|energ|nergy|alories|brennwert`,
       '^\\(?kcal\\)?$',
     ],
   ],
@@ -68,7 +69,7 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
   [
     'carbs',
     [
-      `${allowOneError('carbohyd')}|hydrate|hidrat|carb(?!onat)|glucid|kohlenh|koolh|oglowod|eglowod|sacharid`,
+      `${allowOneError('carbohyd')}|hydrate|hidrat|carb(?!onat)|tal ?car[a-z]|glucid|kohlenh|koolh|oglowod|eglowod|sacharid`,
     ],
   ],
   [
