@@ -19,6 +19,7 @@ export function useCameraPermissions(): CameraAccess {
         reportError(error);
         return { isCameraGranted: false, isGalleryDenied: false };
       }),
+    gcTime: Infinity,
   });
 
   useEffect(() => subscribeToForeground(() => void refetch()), [subscribeToForeground, refetch]);

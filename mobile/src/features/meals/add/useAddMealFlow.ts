@@ -50,6 +50,7 @@ export function useAddMealFlow(): AddMealFlow {
   const { data: hasPhotoEstimator = true } = useQuery({
     queryKey: ['hasPhotoEstimator'],
     queryFn: () => fetchHasPhotoEstimator(http),
+    gcTime: Infinity,
   });
 
   const openReviewRoute = useOpenReview();

@@ -21,5 +21,6 @@ export function useFoodSearch(query: string): UseQueryResult<Food[]> {
     queryFn: ({ signal }) => searchFoods(http, debouncedQuery, signal),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
+    gcTime: 0,
   });
 }
