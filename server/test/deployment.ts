@@ -21,7 +21,7 @@ export interface ServerInstance {
 }
 
 export interface Deployment {
-  environment: Record<'DATABASE_URL' | 'MEDIA_DIRECTORY', string>;
+  environment: Record<'DATABASE_URL' | 'AUTH_SECRET' | 'MEDIA_DIRECTORY', string>;
   inbox: SmtpInbox;
   /** Resolves once the process listens. If it exits first, rejects with its output. */
   startInstance: (variables?: Record<string, string>) => Promise<ServerInstance>;

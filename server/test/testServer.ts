@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { add } from 'date-fns/add';
+import pg from 'pg';
 import { findOrCreateUser } from '../src/account/users';
 import { buildApp } from '../src/app';
 import { createSmtpMailer } from '../src/auth/mailer';
@@ -13,12 +14,21 @@ import { createFakeEstimator } from './fakeEstimator';
 import { createTemporaryDatabase } from './localPostgres';
 import { startSmtpInbox } from './smtpInbox';
 
+/** Uses a connection of its own, because a dump clears `search_path`. */
+async function loadDump(databaseUrl, dumpSql) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(dumpSql).finally(() => client.end());
+}
+
 /**
  * Builds the real app on its own database and SMTP inbox, with a clock that the test advances.
- * `getOverrides` receives the default dependencies and returns those to replace.
+ * `getOverrides` receives the default dependencies and returns those to replace. `dumpSql` is
+ * loaded before the migrations run.
  */
-export async function startTestServer(getOverrides = () => ({})) {
+export async function startTestServer(getOverrides = () => ({}), dumpSql) {
   const temporaryDatabase = await createTemporaryDatabase();
+  if (dumpSql) await loadDump(temporaryDatabase.url, dumpSql);
   const logLines = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const database = connectDatabase(temporaryDatabase.url, (error) => logger.error({ err: error }));
