@@ -1,9 +1,16 @@
+import { limitAsync } from 'es-toolkit';
 import sharp from 'sharp';
 import { HttpError } from '../http/errors';
 
 const MAX_PIXEL_COUNT = 4_000_000;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
-const JPEG_QUALITY = 85;
+/** `optimiseCoding` would hold the whole image in memory, to save under a tenth of the file size. */
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
+/** Bounds memory, and leaves two of Node's four pool threads for file access and DNS. */
+const MAX_CONCURRENT_IMAGES = 2;
+
+// No image is processed twice, so the cache would only keep finished uploads in memory.
+sharp.cache(false);
 
 function throwDecodingError(cause: Error): never {
   throw new HttpError(
@@ -13,8 +20,7 @@ function throwDecodingError(cause: Error): never {
   );
 }
 
-/** Re-encodes `input` as an upright JPEG without metadata, or throws a 4xx `HttpError`. */
-export async function normalizeImage(input: Buffer): Promise<Buffer> {
+async function reencodeImage(input: Buffer): Promise<Buffer> {
   if (input.length === 0) throw new HttpError(400, 'invalid_image', 'image must not be empty');
 
   // The default, `failOn: 'warning'`, refuses complete JPEGs that only have stray bytes.
@@ -39,7 +45,10 @@ export async function normalizeImage(input: Buffer): Promise<Buffer> {
   return image
     .autoOrient()
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(throwDecodingError);
 }
+
+/** Re-encodes `input` as an upright JPEG without metadata, or throws a 4xx `HttpError`. */
+export const normalizeImage = limitAsync(reencodeImage, MAX_CONCURRENT_IMAGES);
