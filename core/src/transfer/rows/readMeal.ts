@@ -1,6 +1,7 @@
 import { getDefaultMealSlot, MEAL_SLOT_NAMES } from '../../nutrition/mealSlots';
 import type { Meal, MealSlot } from '../../records/food';
 import { MAX_NAME_LENGTH, MEAL_KCAL_RANGE, NUTRIENT_G_RANGE } from '../../records/limits';
+import { KJ_PER_KCAL } from '../../units/energy';
 import { foldText, parseSingleLine } from '../cells/text';
 import { RowError } from '../importErrors';
 import type { LogEntry } from '../importTypes';
@@ -9,7 +10,6 @@ import { formatClockTime } from '../zoneConverter';
 import { readQuantity, requireInRange, type QuantityRule } from './readQuantity';
 import type { DatedRow, RowContext } from './rowContext';
 
-const KJ_PER_KCAL = 4.184;
 const TOTAL_LABEL = /^(daily |day )?totals?:?$/i;
 const ENERGY: QuantityRule = { label: 'Calories', units: ['kcal', 'kJ'], range: MEAL_KCAL_RANGE };
 
