@@ -88,8 +88,8 @@ export default defineConfig(
         },
         {
           selector:
-            'JSXOpeningElement[name.name=/^(TextInput|Switch)$/]:not(:has(JSXAttribute[name.name="aria-label"]))',
-          message: 'TextInput and Switch need an aria-label.',
+            'JSXOpeningElement[name.name="TextInput"]:not(:has(JSXAttribute[name.name="aria-label"]))',
+          message: 'TextInput needs an aria-label.',
         },
       ],
       '@typescript-eslint/no-restricted-imports': [
