@@ -10,7 +10,7 @@ export interface LabelFormat {
 }
 
 const NUTRITION_FACTS_PATTERN =
-  /facts|daily ?value|% ?dv|amount ?(?:per|\/) ?serv|per ?contain|valeur ?quotid/;
+  /facts|daily ?value|% ?dv|amount ?(?:per|\/) ?serv|per ?contain|calories ?from|valeur ?quotid/;
 
 export function detectFormat(boxes: TextBox[], amounts: Amount[]): LabelFormat {
   const text = normalizeText(boxes.map((box) => box.text).join('\n'));

@@ -58,6 +58,8 @@ describe.each(Object.keys(LABEL_LAYOUTS))('the %s layout', (layout) => {
 test.each([
   ['"g" read as 9 after a name', 'us', { 'Protein 3g': 'Protein 39' }],
   ['"g" read as 9 in a cell', 'uk', { '27.0g': '27.09' }],
+  ['"g" read as 8', 'usDualColumn', { '35g': '358' }],
+  ['a decimal point read as a colon', 'uk', { '3.6g': '3:6g' }],
   ['dropped spaces', 'us', { 'Total Fat 8g': 'TotalFat8g' }],
   ['a plural name that touches its value', 'canadian', { 'Fibres 0 g': 'Fibres0g' }],
   ['0 read as O', 'canadian', { 'Fibres 0 g': 'Fibres Og' }],
@@ -85,6 +87,7 @@ test.each([
   ['only the % Daily Value of fat is legible', 'us', { 'Total Fat 8g': 'Total Fat', '10%': '8%' }],
   ['only saturated fat is legible', 'us', { 'Total Fat 8g': '', 'Fat 1g': 'Fat 8g' }],
   ['"Saturated" and "Fat" are two boxes', 'us', { 'Total Fat 8g': '', ' Fat 1g': '  Fat 8g' }],
+  ['a final digit may be a misread "g"', 'usDualColumn', { '35g': '353' }],
   ['kJ and kcal disagree', 'euMultilingual', { '539 kcal': '589 kcal' }],
   ['one value is out of proportion to the other column', 'uk', { '5.0g': '3.0g' }],
   ['only the per-container column is legible', 'usDualColumn', { '35g': '' }],

@@ -19,7 +19,7 @@ const UNIT_PATTERNS: [Unit, string][] = [
 
 const DIGITS_PATTERN = [
   // Letters that resemble digits count directly before "g", as in "og" and "l.sg".
-  /(?:(?<![a-z])(?:[ol]|[sd](?=g))|\d)[\dol]{0,2}(?:[.,][\dols]{1,2})?(?= ?g(?![a-z]))/,
+  /(?:(?<![a-z])(?:[ol]|[sd](?=g))|\d)[\dol]{0,2}(?:[.,:][\dols]{1,2})?(?= ?g(?![a-z]))/,
   /\d(?:\d|o(?![a-z]))*(?:(?:[,·]|\. ?)\d+)?/,
   // The zero of "calories o".
   /(?<![a-z])o$/,
@@ -38,7 +38,7 @@ function normalizeDigits(text: string, unit: Unit | null): string {
     .replace(/[od]/g, '0')
     .replaceAll('l', '1')
     .replaceAll('s', '5')
-    .replace(/[.,·] ?/, '.');
+    .replace(/[.,:·] ?/, '.');
   const hasThousandsSeparator = unit === 'kj' && /\.\d{3}$/.test(digits);
   return hasThousandsSeparator ? digits.replace('.', '') : digits;
 }
@@ -57,11 +57,11 @@ export function findQuantities(text: string): (TextRange & Quantity)[] {
 
 /**
  * Returns the digits of `quantity` as grams, or null if it cannot be a mass in grams.
- * If `isUnitExpected`, the label prints "g" after each value, so a final 9 is a misread "g".
+ * If `isUnitExpected`, the label prints "g" after each value, so a final 8 or 9 is a misread "g".
  */
 export function getGramDigits({ digits, unit }: Quantity, isUnitExpected: boolean): string | null {
   if (unit !== null && unit !== 'g') return null;
-  const withoutUnit = unit === null && isUnitExpected ? digits.replace(/(?<=\d)9$/, '') : digits;
+  const withoutUnit = unit === null && isUnitExpected ? digits.replace(/(?<=\d)[89]$/, '') : digits;
   // No label prints a leading zero without a decimal mark after it.
   return withoutUnit.replace(/^0(?=\d+$)/, '0.');
 }

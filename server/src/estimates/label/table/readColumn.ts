@@ -24,18 +24,26 @@ const FIELD_KINDS = [
 ] as const;
 
 /** A total precedes its parts, so the highest well-aligned cell of a kind wins. */
-function readDigits(cells: Cell[], kind: TermKind): string | null {
+function findCell(cells: Cell[], kind: TermKind): Cell | undefined {
   const rowCells = cells.filter((cell) => cell.kind === kind);
-  const cell = minBy(rowCells, (cell) => Math.max(cell.rowDistance, ALIGNED_ROW_DISTANCE));
-  const isUnitExpected = cells.some(
-    (cell) => cell.unit === 'g' && cell.kind && cell.kind !== 'servingSize',
-  );
-  return cell ? getGramDigits(cell, isUnitExpected) : null;
+  return minBy(rowCells, (cell) => Math.max(cell.rowDistance, ALIGNED_ROW_DISTANCE));
+}
+
+function hasGramUnits(cells: Cell[]): boolean {
+  return cells.some(({ unit, kind }) => unit === 'g' && kind !== null && kind !== 'servingSize');
 }
 
 function readGrams(cells: Cell[], kind: TermKind): number | undefined {
-  const digits = readDigits(cells, kind);
-  return digits === null ? undefined : Number(digits);
+  const cell = findCell(cells, kind);
+  const digits = cell && getGramDigits(cell, hasGramUnits(cells));
+  return digits ? Number(digits) : undefined;
+}
+
+/** A cell that lost its unit does not qualify, since its last digit may be the misread "g". */
+function mayLackDecimalPoint(cells: Cell[], kind: TermKind): boolean {
+  const cell = findCell(cells, kind);
+  if (!cell || (cell.unit === null && hasGramUnits(cells))) return false;
+  return /^[1-9]\d{1,2}$/.test(cell.digits);
 }
 
 function readComposition(cells: Cell[]): Composition | null {
@@ -52,9 +60,10 @@ function readComposition(cells: Cell[]): Composition | null {
 
 /** Returns each composition that results from restoring one lost decimal point. */
 function listDecimalRepairs(cells: Cell[], composition: Composition): Composition[] {
-  return FIELD_KINDS.filter(([, kind]) => /^\d{2,3}$/.test(readDigits(cells, kind) ?? '')).map(
-    ([field]) => ({ ...composition, [field]: composition[field] / 10 }),
-  );
+  return FIELD_KINDS.filter(([, kind]) => mayLackDecimalPoint(cells, kind)).map(([field]) => ({
+    ...composition,
+    [field]: composition[field] / 10,
+  }));
 }
 
 function listKcalCandidates(energyCells: Cell[], format: LabelFormat): number[] {

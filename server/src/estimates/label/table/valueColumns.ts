@@ -65,9 +65,9 @@ export function findTableColumns(cellColumns: Cell[][]): ValueColumn[] {
 /** Returns the values of a label that prints each one right after its name, or null. */
 export function findInlineColumn(allCells: Cell[]): ValueColumn | null {
   const sortedCells = sortBy(allCells, ['centerY']);
-  // Requiring "g", or a 9 misread for it, skips the footnote "Fat 9 • Carbohydrate 4 • Protein 4".
+  // Requiring "g", or a digit misread for it, skips the footnote "Fat 9 • Carbohydrate 4 • Protein 4".
   const cells = sortedCells.filter(
-    ({ isInline, unit, digits }) => isInline && (unit === 'g' || /\d9$/.test(digits)),
+    ({ isInline, unit, digits }) => isInline && (unit === 'g' || /\d[89]$/.test(digits)),
   );
   const topCell = cells.find(isMacronutrient);
   const topEnergyCell = sortedCells.find((cell) => cell.kind === 'energy' && isEnergy(cell));

@@ -62,7 +62,7 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
   [
     'fat',
     [
-      '(?:ot[a-z]|[a-z]ta)[a-z1]? ?f[aeo][tlir]|(?<![a-z] ?)fat|lipid|gras+[aei]|gordura|vetten|t[lt]uszcz',
+      '(?:ot[a-z]|[a-z]ta)[a-z1]? ?f[aeo][tlir]|al ?fat|(?<![a-z] ?)fat|lipid|gras+[aei]|gordura|vetten|t[lt]uszcz',
       '\\b(?:fett|fedt|vet|masti|mascobe|tuky|zsir|rasvaa?)(?![a-z]{3})',
     ],
   ],
