@@ -3,7 +3,7 @@ import type { OcrEngine, TextBox } from './ocr/ocrEngine';
 import { getAspectRatio, getGap } from './ocr/rectangle';
 import type { Page } from './ocr/straightenPage';
 import type { TextLine } from './ocr/textLine';
-import { hasNutritionText } from './table/locateTable';
+import { getLastMacronutrientY, hasNutritionText } from './table/locateTable';
 
 /** A narrower box is vertical text, not a single digit. */
 const MIN_ASPECT_RATIO = 0.4;
@@ -30,6 +30,14 @@ function getReadingOrder(line: TextLine, nutritionBoxes: TextBox[]): number {
   return getAspectRatio(line) / (isNear ? 2 : 1);
 }
 
+function findNextLine(lines: TextLine[], nutritionBoxes: TextBox[]): TextLine | undefined {
+  const lastRowY = getLastMacronutrientY(nutritionBoxes);
+  return minBy(lines, (line) => {
+    const isBelowMacronutrients = line.centerY > lastRowY + 4 * line.height;
+    return getReadingOrder(line, nutritionBoxes) * (isBelowMacronutrients ? 4 : 1);
+  });
+}
+
 /**
  * Recognition time is proportional to a line's aspect ratio, so `maxTotalAspectRatio` bounds the
  * time. The lines that are left unread are the least likely to be part of the table.
@@ -46,7 +54,7 @@ export async function recognizePage(
   const nutritionBoxes: TextBox[] = [];
   let totalAspectRatio = 0;
   while (totalAspectRatio < maxTotalAspectRatio) {
-    const line = minBy([...unreadLines], (line) => getReadingOrder(line, nutritionBoxes));
+    const line = findNextLine([...unreadLines], nutritionBoxes);
     if (!line) break;
     unreadLines.delete(line);
     totalAspectRatio += getAspectRatio(line);

@@ -9,8 +9,8 @@ import { locateTable } from './table/locateTable';
 import { parseLabel } from './table/parseLabel';
 
 /** Budgets in units of a line's aspect ratio; see `recognizePage`. */
-const FIRST_PASS_BUDGET = 330;
-const TOTAL_BUDGET = 480;
+const FIRST_PASS_BUDGET = 310;
+const TOTAL_BUDGET = 450;
 /** Labels use condensed type, of which the recognizer drops characters. */
 const HORIZONTAL_STRETCH = 1.3;
 

@@ -37,7 +37,7 @@ function groupNearbyBoxes(boxes: TextBox[], maxGap: number): TextBox[][] {
 }
 
 /** Returns Infinity if a macronutrient is missing. Lower lines hold vitamins and footnotes. */
-function getLastMacronutrientY(boxes: TextBox[]): number {
+export function getLastMacronutrientY(boxes: TextBox[]): number {
   const { terms } = tokenizeBoxes(boxes);
   const topYs = MACRONUTRIENTS.map((kind) =>
     Math.min(...terms.filter((term) => term.kind === kind).map(({ centerY }) => centerY)),
