@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/design/components/Button';
+import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import type { Services } from '@/services/services';
 import type { DevStoreClient } from '../billing/devStoreClient';
 import { EntitlementCard } from './EntitlementCard';
+import { PendingReminders } from './PendingReminders';
 import { StoreBehaviorCard } from './StoreBehaviorCard';
 
 interface DevPanelProps {
@@ -43,6 +45,10 @@ export function DevPanel({ services, storeClient }: DevPanelProps): ReactElement
           </CardHeader>
           <EntitlementCard services={services} onApplied={closePanel} />
           <StoreBehaviorCard settings={storeClient.settings} />
+          <Card>
+            <CardHeader title="Pending reminders" />
+            <PendingReminders notifications={services.notifications} />
+          </Card>
         </ScrollView>
       </View>
     </Modal>
