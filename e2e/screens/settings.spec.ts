@@ -83,7 +83,7 @@ test('subscribing after expiry', async ({ page, server, openAccount }) => {
   await page.getByText(/^Logging is paused/).waitFor();
   await captureScreen(page, 'today-expired');
 
-  await pressButton(page, 'See options');
+  await pressButton(page, 'See plans');
   await page.getByRole('radio', { name: /^Yearly/ }).waitFor();
   await captureScreen(page, 'paywall-expired');
 

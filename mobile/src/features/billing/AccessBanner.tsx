@@ -25,7 +25,7 @@ export function AccessBanner(): ReactElement | null {
   return (
     <Banner
       message={message}
-      action={{ label: 'See options', onPress: () => router.navigate('/paywall') }}
+      action={{ label: 'See plans', onPress: () => router.navigate('/paywall') }}
     />
   );
 }

@@ -14,8 +14,8 @@ import { useCloseScreen } from '@/design/useCloseScreen';
 import { useEntitlement } from '@/services/account/useAccount';
 
 const HEADLINES: Record<Entitlement, string> = {
-  none: `Try everything free for ${TRIAL_DAYS} days`,
-  trial: 'Keep going after your trial',
+  none: `Your first ${TRIAL_DAYS} days are free`,
+  trial: 'Keep full access',
   expired: 'Subscribe to keep logging',
   active: 'You have full access',
 };

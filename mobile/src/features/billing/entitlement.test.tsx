@@ -45,7 +45,7 @@ describe('the banner on Today', () => {
   ])('is absent for $entitlement with trialEndsAt $trialEndsAt', async (account) => {
     await renderApp({ account });
 
-    expect(screen.queryByRole('button', { name: 'See options' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'See plans' })).toBeNull();
   });
 
   test('offers the trial to a user who closed the paywall', async () => {

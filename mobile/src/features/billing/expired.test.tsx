@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildDose } from '@weektide/core/test/builders';
 import {
+  dragRuler,
   openRoute,
   openTab,
   pressButton,
   runAndSettle,
   typeText,
 } from '../../../test/interactions';
+import { buildLibraryRecord } from '../../../test/meals';
 import { renderApp } from '../../../test/renderApp';
 
 const renderExpiredApp = (records) => renderApp({ account: { entitlement: 'expired' }, records });
@@ -32,16 +34,42 @@ test.each([
   await expectPaywallAndNoEntry(phone);
 });
 
-test.each(['/log', '/log/dose', '/log/water', '/log/weight', '/log/side-effects'])(
-  'a link to %s leads to the paywall',
-  async (href) => {
-    const phone = await renderExpiredApp();
+test.each([
+  '/log',
+  '/log/dose',
+  '/log/meal',
+  '/log/meal/review',
+  '/log/water',
+  '/log/weight',
+  '/log/side-effects',
+])('a link to %s leads to the paywall', async (href) => {
+  const phone = await renderExpiredApp();
 
-    await openRoute(href);
+  await openRoute(href);
 
-    await expectPaywallAndNoEntry(phone);
-  },
-);
+  await expectPaywallAndNoEntry(phone);
+});
+
+test.each([
+  ['/', 'Log Shake again'],
+  ['/library', 'Shake'],
+])('a library food on %s leads to the paywall', async (href, name) => {
+  const phone = await renderExpiredApp([buildLibraryRecord('Shake')]);
+  await openRoute(href);
+
+  await pressButton(name);
+
+  await expectPaywallAndNoEntry(phone);
+});
+
+test('saving a new entry from a link with an id leads to the paywall', async () => {
+  const phone = await renderExpiredApp();
+  await openRoute('/log/weight?id=2027-01-07');
+
+  await dragRuler(2);
+
+  await expectPaywallAndNoEntry(phone);
+});
 
 test("closing the paywall returns to the user's data", async () => {
   await renderExpiredApp([{ type: 'water', payload: { date: '2027-01-08', ml: 500 } }]);
@@ -58,6 +86,16 @@ test('an existing entry can be read', async () => {
   await openRoute('/log/dose?id=dose-1');
 
   expect(screen.getByRole('radio', { name: /^Right thigh/ })).toBeChecked();
+});
+
+test('the data can be exported', async () => {
+  const phone = await renderExpiredApp([{ type: 'dose', payload: buildDose() }]);
+  await openTab('Settings');
+  await pressButton('Export');
+
+  await pressButton('Export everything');
+
+  expect(phone.services.fileExchange.sharedFiles).toHaveLength(1);
 });
 
 test('the account can be deleted', async () => {

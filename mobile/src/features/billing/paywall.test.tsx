@@ -22,7 +22,7 @@ async function openPaywall(storeMethods = {}) {
     return [200, phone.server.account];
   };
   await launchApp(phone);
-  await pressButton('See options');
+  await pressButton('See plans');
   await runAndSettle();
   return phone;
 }

@@ -21,7 +21,7 @@ export function AccountCard(): ReactElement {
       <ListRow
         icon={Info}
         title="About Weektide"
-        subtitle="Formulas, sources and privacy"
+        subtitle="Formulas, sources, privacy"
         onPress={() => router.navigate('/settings/about')}
       />
       <ListRow

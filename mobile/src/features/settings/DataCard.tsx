@@ -21,13 +21,13 @@ export function DataCard(): ReactElement {
       <ListRow
         icon={FileDown}
         title="Import"
-        subtitle="Bring history from another app"
+        subtitle="History from another app"
         onPress={() => router.navigate('/import')}
       />
       <ListRow
         icon={FileUp}
         title="Export"
-        subtitle="Take a copy of your history"
+        subtitle="A copy of your history"
         onPress={() => router.navigate('/export')}
       />
     </Card>

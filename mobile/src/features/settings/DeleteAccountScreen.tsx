@@ -41,9 +41,10 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen title="Delete account" footer={footer}>
       <Card>
-        <CardHeader title="This cannot be undone" />
+        <CardHeader title="This cannot be undone" subtitle={email} />
         <AppText color="textSecondary">
-          {`Every entry and photo of ${email} is erased from our server and this phone, and your reminders stop. Your other phones erase their copy when they next connect.`}
+          Every entry and photo is erased from our server and this phone, and your reminders stop.
+          Your other phones erase their copy when they next connect.
         </AppText>
         <ListRow
           icon={FileUp}

@@ -12,7 +12,7 @@ import { usePreferences, useProfile, useTargets } from '@/services/records/usePl
 export function PlanCard(): ReactElement {
   const { formatNumber, formatWeight } = useFormatter();
   const { weightUnit } = usePreferences();
-  const { goalWeightKg, activity, isMaintaining } = useProfile();
+  const { goalWeightKg, isMaintaining } = useProfile();
   const { kcal, proteinG, isCustom } = useTargets(useToday());
 
   return (
@@ -21,7 +21,7 @@ export function PlanCard(): ReactElement {
       <ListRow
         icon={Flag}
         title="Edit plan"
-        subtitle={`${isMaintaining ? 'Maintaining' : 'Goal'} ${formatWeight(goalWeightKg, weightUnit)} · ${activity} activity`}
+        subtitle={`${isMaintaining ? 'Maintaining' : 'Goal'} ${formatWeight(goalWeightKg, weightUnit)}`}
         onPress={() => router.navigate('/settings/plan')}
       />
       <ListRow
@@ -33,7 +33,7 @@ export function PlanCard(): ReactElement {
       <ListRow
         icon={Bell}
         title="Reminders"
-        subtitle="Doses, meals, water and more"
+        subtitle="Doses, meals and more"
         onPress={() => router.navigate('/reminders')}
       />
     </Card>

@@ -28,11 +28,15 @@ export const FORMULAS: AboutEntry[] = [
   },
   {
     name: 'Water',
-    text: 'A rule of thumb: 35 ml for each kg of your current weight, up to 120 kg. Some heart and kidney conditions call for less water or protein, so use your clinician’s figures if you have them.',
+    text: 'A rule of thumb: 35 ml for each kg of your current weight, up to 120 kg. If your clinician gave you other figures, enter them under Daily targets.',
   },
   {
     name: 'Path to your goal',
     text: 'Our own illustration of losing 0.75% of your weight each week. It is not a prediction or a pace to keep.',
+  },
+  {
+    name: 'Weight trend',
+    text: 'A line fitted to your weigh-ins within 14 days of each date, in which nearer days count for more.',
   },
   {
     name: 'BMI',
