@@ -62,6 +62,17 @@ test.each([
   await expectPaywallAndNoEntry(phone);
 });
 
+test.each(['dose', 'weigh', 'meal', 'water', 'sideEffect'])(
+  'a tapped %s reminder leads to the paywall',
+  async (type) => {
+    const phone = await renderExpiredApp();
+
+    await runAndSettle(() => phone.services.notifications.tapNotification(type));
+
+    await expectPaywallAndNoEntry(phone);
+  },
+);
+
 test('saving a new entry from a link with an id leads to the paywall', async () => {
   const phone = await renderExpiredApp();
   await openRoute('/log/weight?id=2027-01-07');
