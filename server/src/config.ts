@@ -28,7 +28,7 @@ const proxyAddressSchema = z
 
 const configSchema = storageConfigSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string().includes('@', 'must contain an email address'),
+  MAIL_FROM: z.string().includes('@', { error: 'must contain an email address' }),
   MEDIA_DIRECTORY: writableDirectorySchema,
   HOST: z.string(),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535),
