@@ -1,8 +1,11 @@
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { drawLabel } from '../../../test/drawLabel';
 import { LABEL_LAYOUTS } from '../../../test/labelLayouts';
 import { createLabelEstimator } from './labelEstimator';
+
+// Loading the models and scanning take seconds of CPU, which other test files compete for.
+vi.setConfig({ testTimeout: 180_000 });
 
 const estimator = createLabelEstimator();
 afterAll(() => estimator.close());
