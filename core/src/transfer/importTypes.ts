@@ -1,4 +1,3 @@
-import type { WeightUnit } from '../records/profile';
 import type { LogType, RecordType, StoredRecord } from '../records/recordTypes';
 
 export type TypedRecord<Types extends RecordType = RecordType> = {
@@ -13,9 +12,13 @@ export type LogEntry = { [Type in LogType]: Omit<TypedRecord<Type>, 'id'> }[LogT
 export const DATE_ORDERS = ['month-first', 'day-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** 13.5 is 13 st 7 lb in `st`, and 13 st 5 lb in `st.lb`. */
+export const WEIGHT_NOTATIONS = ['kg', 'lb', 'st', 'st.lb'] as const;
+export type WeightNotation = (typeof WEIGHT_NOTATIONS)[number];
+
 /** An answer applies only where the file itself leaves the point open. */
 export interface ImportAnswers {
-  weightUnit?: WeightUnit;
+  weightUnit?: WeightNotation;
   dateOrder?: DateOrder;
 }
 

@@ -8,6 +8,9 @@ import { createZoneConverter } from '../zoneConverter';
 import { createRowReader, type RowResult } from './readRow';
 import type { RowContext } from './rowContext';
 
+/** Matches a fraction that cannot be 0 to 13 pounds. */
+const DECIMAL_WEIGHT = /[.,](1[4-9]|[2-9]\d|\d{3})/;
+
 function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions): RowContext {
   const { columns, commentUnit, rows } = table;
   const amountColumn = table.logTypes.includes('water') ? columns.water : columns.energy;
@@ -19,6 +22,7 @@ function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions
     zones: createZoneConverter(),
     dateOrder: resolveDateOrder(table, answers.dateOrder),
     weightUnit: answers.weightUnit,
+    hasDecimalWeights: rows.some((row) => DECIMAL_WEIGHT.test(getCell(row, columns.weight))),
     thousandsMarks: findThousandsMarks(rows.map((row) => getCell(row, amountColumn))),
   };
 }

@@ -14,6 +14,8 @@ const WEIGHT: QuantityRule = { label: 'Weight', units: ['kg', 'lb', 'st'], range
 /** 16 st 7 lb, 16st 7.4, 16:7 */
 const STONE_AND_POUNDS =
   /^(\d{1,2}) ?(?:stones?|st|:)[ :]?(\d{1,2}(?:[.,]\d+)?) ?(?:lbs?|pounds)?$/i;
+/** 16.7 and 16.12, which people also write for 16 st 7 lb and 16 st 12 lb. */
+const AMBIGUOUS_STONE = /^(\d{1,2})[.,](1[0-3]|0?[1-9])(?!\d)/;
 /** Cronometer appends the source, as in "Weight (Apple Health)". */
 const WEIGHT_METRIC = /^(body ?)?weight\W*(\(|$)/i;
 
@@ -40,6 +42,29 @@ function convertToValidKg(value: number, unit: WeightUnit): number {
   throw createRangeError(value, { ...WEIGHT, units: [unit], range });
 }
 
+/** `value` is `cell` read as a decimal number. */
+function convertStoneToKg(cell: string, value: number, context: RowContext): number {
+  const [, stone, pounds] = AMBIGUOUS_STONE.exec(cell) ?? [];
+  if (!stone || !pounds || context.hasDecimalWeights) return convertToValidKg(value, 'st');
+  if (!context.weightUnit) throw new AmbiguityError({ key: 'weightUnit', example: cell });
+  return context.weightUnit === 'st.lb'
+    ? convertToValidKg(combineStoneAndPounds(stone, pounds).value, 'lb')
+    : convertToValidKg(value, 'st');
+}
+
+/** `unit` is the text that the file or the user's answer gives for it. */
+function readKg(
+  cell: string,
+  value: number,
+  unit: string | undefined,
+  context: RowContext,
+): number {
+  if (unit === undefined) throw new AmbiguityError({ key: 'weightUnit', example: cell });
+  if (unit === 'kg' || unit === 'lb') return convertToValidKg(value, unit);
+  if (unit === 'st' || unit === 'st.lb') return convertStoneToKg(cell, value, context);
+  throw new RowError(`Weight: the unit ${quoteCell(unit)} isn't kg, lb or st.`);
+}
+
 export function readWeight(row: DatedRow, context: RowContext): LogEntry[] {
   const { columns } = context;
   const metric = getCell(row, columns.metric);
@@ -48,7 +73,8 @@ export function readWeight(row: DatedRow, context: RowContext): LogEntry[] {
   }
 
   const column = columns.weight ?? columns.amount;
-  const cell = getCell(row, column);
+  // Two decimals, so that 13½ stone does not match AMBIGUOUS_STONE.
+  const cell = getCell(row, column).replace(/ ?½/, '.50');
   const stoneCell = column?.unit === 'lb' ? getCell(row, columns.stone) : '';
   if (cell === '' && stoneCell === '') return [];
   const quantity = stoneCell === '' ? readWeightCell(cell) : combineStoneAndPounds(stoneCell, cell);
@@ -56,12 +82,6 @@ export function readWeight(row: DatedRow, context: RowContext): LogEntry[] {
   const unitCell = getCell(row, columns.unit);
   const tableUnit = column?.unit ?? context.commentUnit ?? context.weightUnit;
   const unit = quantity.unit ?? (unitCell === '' ? tableUnit : (findUnit(unitCell) ?? unitCell));
-  if (unit === undefined) throw new AmbiguityError({ key: 'weightUnit', example: cell });
-  if (unit !== 'kg' && unit !== 'lb' && unit !== 'st') {
-    throw new RowError(`Weight: the unit ${quoteCell(unit)} isn't kg, lb or st.`);
-  }
-
-  return [
-    { type: 'weight', payload: { date: row.date, kg: convertToValidKg(quantity.value, unit) } },
-  ];
+  const kg = readKg(cell, quantity.value, unit, context);
+  return [{ type: 'weight', payload: { date: row.date, kg } }];
 }

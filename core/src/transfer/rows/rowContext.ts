@@ -1,7 +1,6 @@
 import type { CalendarDate } from '../../calendar/calendarDate';
-import type { WeightUnit } from '../../records/profile';
 import type { DecimalMark } from '../cells/quantity';
-import type { DateOrder } from '../importTypes';
+import type { DateOrder, WeightNotation } from '../importTypes';
 import type { Table } from '../table/readTable';
 import type { ZoneConverter } from '../zoneConverter';
 
@@ -11,7 +10,9 @@ export interface RowContext extends Pick<Table, 'columns' | 'commentUnit'> {
   timeZone: string;
   zones: ZoneConverter;
   dateOrder: DateOrder;
-  weightUnit?: WeightUnit;
+  weightUnit?: WeightNotation;
+  /** True if a weight such as 13.25 proves that no digits after a point are pounds. */
+  hasDecimalWeights: boolean;
   /** Those of the energy or water column. No other quantity reaches 1,000. */
   thousandsMarks: DecimalMark[];
 }

@@ -19,7 +19,8 @@ export const HEADER_NAMES = {
   weight: [
     'weight', 'recorded weight', 'scale weight', 'body weight', 'current weight', 'actual weight',
     'morning weight', 'my weight', 'weigh-in', 'body mass', 'recorded', 'gewicht', 'poids', 'peso',
-    'vikt', 'vekt', 'vægt', 'waga', '体重', 'вес', 'kg', 'kilograms', 'lb', 'lbs', 'pounds', 'st', 'stone',
+    'vikt', 'vekt', 'vægt', 'waga', '体重', 'вес', 'kg', 'kilograms', 'lb', 'lbs', 'pounds',
+    'st', 'stone', 'stones',
   ],
   metric: ['metric', 'measurement'],
   amount: ['amount', 'value'],

@@ -13,7 +13,12 @@ const CHOICES: Record<ImportQuestion['key'], (ListRowContent & { answer: ImportA
   weightUnit: [
     { title: 'Pounds (lb)', answer: { weightUnit: 'lb' } },
     { title: 'Kilograms (kg)', answer: { weightUnit: 'kg' } },
-    { title: 'Stone (st)', answer: { weightUnit: 'st' } },
+    {
+      title: 'Stone and pounds',
+      subtitle: '13.5 means 13 st 5 lb',
+      answer: { weightUnit: 'st.lb' },
+    },
+    { title: 'Decimal stone', subtitle: '13.5 means 13 st 7 lb', answer: { weightUnit: 'st' } },
   ],
   dateOrder: [
     { title: 'Month first', subtitle: 'As in 12/31/2026', answer: { dateOrder: 'month-first' } },
