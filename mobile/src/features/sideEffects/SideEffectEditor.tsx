@@ -11,10 +11,10 @@ import { IconButton } from '@/design/components/IconButton';
 import { Row } from '@/design/components/Row';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
 import { TextField } from '@/design/components/TextField';
-import { useFormatter, useToday } from '@/services/calendar/calendarContext';
+import { useFormatter } from '@/services/calendar/calendarContext';
 import { useSession } from '@/services/session/sessionContext';
-import { DateChip } from '../shared/DateChip';
 import { useSaveChanges } from '../shared/useSaveChanges';
+import { MoveButton } from './MoveButton';
 import { StrongSymptomNote } from './StrongSymptomNote';
 
 const SEVERITY_OPTIONS = SEVERITIES.map((severity) => ({
@@ -29,7 +29,6 @@ export function SideEffectEditor({
 }): ReactElement {
   const { records } = useSession().database;
   const { formatDate } = useFormatter();
-  const today = useToday();
   const saveChanges = useSaveChanges();
   const name = getSymptomName(entry.symptom);
   const deletion = { type: 'sideEffect', id, payload: null } as const;
@@ -52,12 +51,7 @@ export function SideEffectEditor({
     <Card>
       <CardHeader title={name}>
         <Row>
-          <DateChip
-            label={`Date of ${name}`}
-            value={entry.date}
-            maxDate={today}
-            onChange={moveEntry}
-          />
+          <MoveButton symptomName={name} date={entry.date} onMove={moveEntry} />
           <IconButton
             icon={Trash}
             label={`Delete ${name}`}

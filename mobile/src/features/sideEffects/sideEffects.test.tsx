@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { chooseOption, pickValue, pressButton, typeText } from '../../../test/interactions';
+import { chooseOption, pressButton, runAndSettle, typeText } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 const MILD_NAUSEA = { date: '2027-01-08', symptom: 'nausea', severity: 1, note: null };
@@ -9,6 +9,11 @@ async function openLoggedNausea() {
   await pressButton('Nausea');
   await pressButton('Nausea · Mild');
   return phone;
+}
+
+async function moveNausea(date) {
+  await pressButton('Move Nausea to another day');
+  await runAndSettle(() => screen.UNSAFE_getByType('DateTimePicker').props.onConfirm(date));
 }
 
 test('nausea takes one tap from Today, and is logged as mild', async () => {
@@ -26,11 +31,7 @@ test.each([
     () => typeText('Note (optional)', 'After lunch'),
     [{ ...MILD_NAUSEA, note: 'After lunch' }],
   ],
-  [
-    'backdated',
-    () => pickValue('Date of Nausea', '2027-01-07'),
-    [{ ...MILD_NAUSEA, date: '2027-01-07' }],
-  ],
+  ['backdated', () => moveNausea('2027-01-07'), [{ ...MILD_NAUSEA, date: '2027-01-07' }]],
   ['deleted', () => pressButton('Delete Nausea'), []],
 ])('an entry can be %s', async (_, changeEntry, expected) => {
   const phone = await openLoggedNausea();
