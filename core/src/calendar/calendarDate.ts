@@ -9,6 +9,8 @@ export interface DateRange {
   to: CalendarDate;
 }
 
+export const ALL_DATES: DateRange = { from: '1000-01-01', to: '9999-12-31' };
+
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toEpochDay(date: CalendarDate): number {
   return Date.parse(date) / millisecondsInDay;

@@ -42,3 +42,10 @@ export function listDosePeriods(doses: Dose[], endDate: CalendarDate): DosePerio
     return { ...run, from: run.firstDose.date, to: lapseDate < nextDate ? lapseDate : nextDate };
   });
 }
+
+/** Returns the parts of `periods` from `startDate` on. */
+export function clipPeriods(periods: DosePeriod[], startDate: CalendarDate): DosePeriod[] {
+  return periods
+    .filter(({ to }) => to > startDate)
+    .map((period) => (period.from < startDate ? { ...period, from: startDate } : period));
+}

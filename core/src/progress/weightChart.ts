@@ -1,4 +1,9 @@
-import { addCalendarDays, type CalendarDate, type DateRange } from '../calendar/calendarDate';
+import {
+  addCalendarDays,
+  ALL_DATES,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar/calendarDate';
 import { projectWeight } from '../plan/projection';
 import type { Weight } from '../records/dailyLogs';
 import type { Dose } from '../records/medication';
@@ -46,11 +51,16 @@ export function buildWeightChart(
   return { ...buildWeightSeries(weights, range), range, doseChanges };
 }
 
+/** Returns the earliest date that `span` can show. */
+export function getSpanStart(span: ChartSpan, today: CalendarDate): CalendarDate {
+  return span === 'all' ? ALL_DATES.from : addCalendarDays(today, -SPAN_DAYS[span].pastDays);
+}
+
 /** Returns the part of `fullRange` that `span` shows. Past days without history go to the future. */
 function limitRange(fullRange: DateRange, span: ChartSpan, today: CalendarDate): DateRange {
   if (span === 'all') return fullRange;
   const { pastDays, futureDays } = SPAN_DAYS[span];
-  const earliestDate = addCalendarDays(today, -pastDays);
+  const earliestDate = getSpanStart(span, today);
   const from = fullRange.from > earliestDate ? fullRange.from : earliestDate;
   const latestDate = addCalendarDays(from, pastDays + futureDays);
   return { from, to: fullRange.to < latestDate ? fullRange.to : latestDate };

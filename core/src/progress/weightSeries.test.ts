@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildWeights } from '../../test/reportFixtures';
+import { ALL_DATES } from '../calendar/calendarDate';
 import { buildWeightSeries } from './weightSeries';
-
-const ALL_DATES = { from: '2000-01-01', to: '2100-01-01' };
 
 test('the trend of a single weight is that weight', () => {
   const { points } = buildWeightSeries(buildWeights({ count: 1 }), ALL_DATES);

@@ -3,7 +3,7 @@ import { addCalendarDays, toEpochDay, type CalendarDate } from '../calendar/cale
 import type { Weight } from '../records/dailyLogs';
 import { sliceByDate } from './datedLists';
 
-const WINDOW_RADIUS_DAYS = 14;
+export const TREND_RADIUS_DAYS = 14;
 /** A ridge penalty, in days squared. It flattens a slope that rests on only a few adjacent days. */
 const SLOPE_PENALTY = 4;
 
@@ -14,11 +14,11 @@ const SLOPE_PENALTY = 4;
 export function calculateTrendKg(weights: Weight[], date: CalendarDate): number {
   const centerDay = toEpochDay(date);
   const samples = sliceByDate(weights, {
-    from: addCalendarDays(date, -WINDOW_RADIUS_DAYS),
-    to: addCalendarDays(date, WINDOW_RADIUS_DAYS),
+    from: addCalendarDays(date, -TREND_RADIUS_DAYS),
+    to: addCalendarDays(date, TREND_RADIUS_DAYS),
   }).map((weight) => {
     const dayOffset = toEpochDay(weight.date) - centerDay;
-    return { dayOffset, kg: weight.kg, factor: 1 - Math.abs(dayOffset) / (WINDOW_RADIUS_DAYS + 1) };
+    return { dayOffset, kg: weight.kg, factor: 1 - Math.abs(dayOffset) / (TREND_RADIUS_DAYS + 1) };
   });
 
   const factorSum = sum(samples, ({ factor }) => factor);

@@ -1,7 +1,7 @@
 import { formatCount } from '@weektide/core/format/phrases';
 import { formatStrength, formatWeightChange } from '@weektide/core/progress/progressText';
 import { summarizeStrengths } from '@weektide/core/progress/weeklyChange';
-import type { TreatmentHistory } from '@weektide/core/progress/weightChart';
+import type { ChartSpan, TreatmentHistory } from '@weektide/core/progress/weightChart';
 import { useMemo, type ReactElement } from 'react';
 import { AppText } from '@/design/components/AppText';
 import { Caption } from '@/design/components/Caption';
@@ -11,11 +11,24 @@ import { Row } from '@/design/components/Row';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import { usePreferences } from '@/services/records/usePlan';
 
+const SPAN_PHRASES: Record<ChartSpan, string> = {
+  month: 'in the last month',
+  quarter: 'in the last 3 months',
+  year: 'in the last year',
+  all: 'at each strength',
+};
+
 function formatDayCount(dayCount: number): string {
   return dayCount < 7 ? 'under a week' : formatCount(Math.round(dayCount / 7), 'week');
 }
 
-export function ByDoseCard({ history }: { history: TreatmentHistory }): ReactElement {
+export function ByDoseCard({
+  history,
+  span,
+}: {
+  history: TreatmentHistory;
+  span: ChartSpan;
+}): ReactElement {
   const { weightUnit } = usePreferences();
   const formatter = useFormatter();
   const summaries = useMemo(() => summarizeStrengths(history.periods, history.weights), [history]);
@@ -23,7 +36,7 @@ export function ByDoseCard({ history }: { history: TreatmentHistory }): ReactEle
 
   return (
     <Card>
-      <CardHeader title="By dose" subtitle="Weight change at each strength" />
+      <CardHeader title="By dose" subtitle={`Weight change ${SPAN_PHRASES[span]}`} />
       {summaries.map(({ medication, dayCount, weeklyChangeKg }, index) => (
         <Row key={index} accessible isSpaced isWrapping>
           <AppText>
@@ -39,7 +52,7 @@ export function ByDoseCard({ history }: { history: TreatmentHistory }): ReactEle
           )}
         </Row>
       ))}
-      {summaries.length === 0 && <AppText>No doses yet. Log your first one from Today.</AppText>}
+      {summaries.length === 0 && <AppText>No doses in this period. Log them from Today.</AppText>}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import {
   type ChartSpan,
   type TreatmentHistory,
 } from '@weektide/core/progress/weightChart';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Caption } from '@/design/components/Caption';
 import { Card } from '@/design/components/Card';
 import { SegmentedControl, type SegmentOption } from '@/design/components/SegmentedControl';
@@ -16,9 +16,18 @@ const RECENT_SPAN_OPTIONS: SegmentOption<ChartSpan>[] = [
   { value: 'year', label: 'Year' },
 ];
 
-export function WeightChartCard({ history }: { history: TreatmentHistory }): ReactElement {
+interface WeightChartCardProps {
+  history: TreatmentHistory;
+  span: ChartSpan;
+  onChangeSpan: (span: ChartSpan) => void;
+}
+
+export function WeightChartCard({
+  history,
+  span,
+  onChangeSpan,
+}: WeightChartCardProps): ReactElement {
   const today = useToday();
-  const [span, setSpan] = useState<ChartSpan>('all');
   const chart = useMemo(() => buildProgressChart(history, span, today), [history, span, today]);
   const hasProjection = chart.projection.length > 0;
 
@@ -31,7 +40,7 @@ export function WeightChartCard({ history }: { history: TreatmentHistory }): Rea
           { value: 'all', label: hasProjection ? 'To goal' : 'All' },
         ]}
         value={span}
-        onChange={setSpan}
+        onChange={onChangeSpan}
       />
       {chart.points.length === 0 && <Caption>No weigh-ins in this period.</Caption>}
       <ProgressChartView chart={chart} latest={history.latest} isGoalRequired={span === 'all'} />

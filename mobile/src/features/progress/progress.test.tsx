@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildMeal, buildTargets } from '@weektide/core/test/builders';
+import { buildDose, buildMeal, buildTargets } from '@weektide/core/test/builders';
 import {
   answerConfirmation,
   chooseOption,
@@ -44,6 +44,31 @@ test('choosing a month leaves older weights off the chart', async () => {
   expect(screen.getByRole('img', { name: /^Weight chart/ })).toHaveAccessibleName(
     'Weight chart. First: Jan 2 · 86 kg. Latest: Today · 85 kg.',
   );
+});
+
+test('the chart opens on the last year if the weigh-ins go back further', async () => {
+  await openProgress([buildWeighIn(99, '2026-01-07'), buildWeighIn(95, '2026-01-08')]);
+
+  expect(screen.getByRole('img', { name: /First: Jan 8, 2026 · 95 kg/ })).toBeOnTheScreen();
+});
+
+test('the total still uses a weigh-in that is older than the range', async () => {
+  await openProgress([buildWeighIn(85, '2026-08-01')], { profile: { startDate: '2026-06-01' } });
+
+  await chooseOption('Month');
+
+  expect(screen.getByText('5 kg lost')).toBeOnTheScreen();
+});
+
+test('the change by dose covers only the range of the chart', async () => {
+  await openProgress([
+    { type: 'dose', payload: buildDose({ date: '2026-10-02', doseMg: 0.5 }) },
+    { type: 'dose', payload: buildDose({ date: '2026-11-27', doseMg: 1 }) },
+  ]);
+
+  await chooseOption('Month');
+
+  expect(screen.getByText(/ mg · \d+ weeks$/)).toHaveTextContent('1 mg · 4 weeks');
 });
 
 test('each of the last 7 days is compared with the target of that day', async () => {

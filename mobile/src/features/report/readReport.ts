@@ -1,11 +1,12 @@
 import type { CalendarDate, DateRange } from '@weektide/core/calendar/calendarDate';
+import { includeOnboardingDose } from '@weektide/core/medication/doseHistory';
 import { listDosePeriods } from '@weektide/core/progress/dosePeriods';
+import type { Dose } from '@weektide/core/records/medication';
 import type { Profile } from '@weektide/core/records/profile';
 import { LOG_TYPES } from '@weektide/core/records/recordTypes';
 import type { ReportSources } from '@weektide/core/report/report';
 import { buildReportEntry, type ReportEntry } from '@weektide/core/report/reportEntries';
 import type { RecordReader } from '@/db/recordReader';
-import { readAllDoses } from '../progress/treatmentHistory';
 
 export const REPORT_TYPES = [...LOG_TYPES, 'medicationPlan'] as const;
 
@@ -14,6 +15,15 @@ export function readFirstDate(records: RecordReader, startDate: CalendarDate): C
   return REPORT_TYPES.flatMap((type) => records.getFirstDate(type) ?? []).reduce(
     (earliest, date) => (date < earliest ? date : earliest),
     startDate,
+  );
+}
+
+/** Returns every logged dose, and the one reported in onboarding. */
+function readAllDoses(records: RecordReader, timeZone: string): Dose[] {
+  return includeOnboardingDose(
+    records.listAll('dose').map(({ payload }) => payload),
+    records.listAll('medicationPlan').map(({ payload }) => payload),
+    timeZone,
   );
 }
 
