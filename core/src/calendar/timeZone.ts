@@ -25,8 +25,9 @@ function formatWallClock(instant: Date | string, timeZone: string): string {
     new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone });
   formatsByTimeZone.set(timeZone, format);
   const fields = format.format(new Date(instant)).match(/\d+/g) ?? [];
-  const [month = NaN, day, year = NaN, hour, minute] = fields.map(Number);
-  return new Date(Date.UTC(year, month - 1, day, hour, minute)).toISOString();
+  const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
+  // Hermes on Android treats `h23` as `h24`, which writes the first hour of a day as 24.
+  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute)).toISOString();
 }
 
 export function getCalendarDate(instant: Date | string, timeZone: string): CalendarDate {

@@ -1,4 +1,9 @@
-import { countDaysBetween, getYear, type CalendarDate } from '../calendar/calendarDate';
+import {
+  countDaysBetween,
+  getYear,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar/calendarDate';
 import type { ClockTime } from '../calendar/timeZone';
 
 const DATE_STYLES = {
@@ -29,6 +34,7 @@ export interface DateFormatter {
   formatDate: (date: CalendarDate, style: DateStyle) => string;
   /** Returns "Today", "Yesterday" or "Tomorrow", else a short date, with its year if that differs. */
   formatRelativeDate: (date: CalendarDate, today: CalendarDate) => string;
+  formatDateRange: (range: DateRange) => string;
   formatTime: (time: ClockTime) => string;
 }
 
@@ -58,6 +64,11 @@ export function createDateFormatter(languageTag: string, uses24HourClock: boolea
         formatInUtc(date, DATE_STYLES[style])
       );
     },
-    formatTime: (time) => formatInUtc(`1970-01-01T${time}:00Z`, timeOptions),
+    formatDateRange({ from, to }) {
+      const dates = from === to ? [from] : [from, to];
+      return dates.map((date) => formatInUtc(date, DATE_STYLES.shortWithYear)).join(' – ');
+    },
+    // Hermes on Android treats `h23` as `h24`, which writes 00:30 as 24:30.
+    formatTime: (time) => formatInUtc(`1970-01-01T${time}:00Z`, timeOptions).replace(/^24/, '00'),
   };
 }
