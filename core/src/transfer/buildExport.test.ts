@@ -71,6 +71,12 @@ test('writes a dose at the local time at which it was taken', () => {
   ]);
 });
 
+test('writes a weight in kg, in pounds and in stone', () => {
+  const record = { type: 'weight', id: '2027-01-01', payload: { date: '2027-01-01', kg: 90 } };
+
+  expect(exportFile([record], 'weights.csv')).toContain('2027-01-01,90,198.4,14 st 2.4 lb');
+});
+
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', '=1\n+1'])(
   'keeps %j as text in a spreadsheet',
   (name) => {

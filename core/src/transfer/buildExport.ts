@@ -6,7 +6,7 @@ import { MEAL_SLOT_NAMES } from '../nutrition/mealSlots';
 import { LOG_TYPES, type LogType } from '../records/recordTypes';
 import { SEVERITY_NAMES } from '../symptoms/symptoms';
 import { roundToDecimals } from '../units/decimal';
-import { convertFromKg } from '../units/weight';
+import { convertFromKg, splitIntoStoneAndPounds } from '../units/weight';
 import { FORMULA_PATTERN } from './formulaEscape';
 import type { LogRecord, TypedRecord } from './importTypes';
 import { formatRecordsFile, RECORDS_FILE_NAME } from './recordsFile';
@@ -15,7 +15,7 @@ import { createZoneConverter, formatClockTime, type ZoneConverter } from './zone
 /** Without it, Excel reads UTF-8 as the system's code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** Each header is one that the import recognizes. */
+/** The import recognizes each of these tables by its header. */
 const LOG_TABLES: Record<LogType, { fileName: string; header: string[] }> = {
   dose: {
     fileName: 'doses.csv',
@@ -36,7 +36,10 @@ const LOG_TABLES: Record<LogType, { fileName: string; header: string[] }> = {
   },
   sideEffect: { fileName: 'side-effects.csv', header: ['Date', 'Symptom', 'Severity', 'Note'] },
   water: { fileName: 'water.csv', header: ['Date', 'Water (ml)'] },
-  weight: { fileName: 'weights.csv', header: ['Date', 'Weight (kg)', 'Weight (lb)'] },
+  weight: {
+    fileName: 'weights.csv',
+    header: ['Date', 'Weight (kg)', 'Weight (lb)', 'Stone and pounds'],
+  },
 };
 
 /** Returns the cells that follow the date. */
@@ -55,8 +58,11 @@ function buildCells({ type, payload }: LogRecord, zones: ZoneConverter): unknown
       return [payload.symptom, SEVERITY_NAMES[payload.severity], payload.note];
     case 'water':
       return [payload.ml];
-    case 'weight':
-      return [payload.kg, roundToDecimals(convertFromKg(payload.kg, 'lb'), 1)];
+    case 'weight': {
+      const { kg } = payload;
+      const { stone, pounds } = splitIntoStoneAndPounds(kg);
+      return [kg, roundToDecimals(convertFromKg(kg, 'lb'), 1), `${stone} st ${pounds} lb`];
+    }
   }
 }
 
