@@ -41,6 +41,8 @@ export interface Report {
   /** The grid that suits the latest dosing frequency is first. None is empty. */
   grids: SymptomGrid[];
   periods: ReportPeriod[];
+  /** The first dose ever logged, if it is that of one of `periods`. */
+  earliestDose: Dose | undefined;
   /** The period of the latest dose up to the end of the range, however long ago that was. */
   latestPeriod: DosePeriod | undefined;
   doses: Dose[];
@@ -78,6 +80,8 @@ export function buildReport(sources: ReportSources, filter: ReportFilter): Repor
       .map((axis) => buildSymptomGrid(entries, axis))
       .filter(({ rows }) => rows.length > 0),
     periods,
+    earliestDose: periods.find(({ firstDose }) => firstDose === dosePeriods[0]?.firstDose)
+      ?.firstDose,
     latestPeriod: dosePeriods.at(-1),
     doses: periods.flatMap(({ dosesInRange }) => dosesInRange),
     weightChart: buildWeightChart({ weights, periods: dosePeriods }, range),

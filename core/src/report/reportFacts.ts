@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../calendar/calendarDate';
 import type { Formatter } from '../format/formatter';
 import { formatCount } from '../format/phrases';
 import { calculateBmi } from '../plan/bmi';
@@ -41,11 +42,13 @@ function listWeightFacts(report: Report, unit: WeightUnit, formatter: Formatter)
   if (!first || !last) return [{ label: 'Weight', value: 'No weigh-ins' }];
 
   const bmi = formatNumber(calculateBmi(last.kg, profile.heightCm), 1);
+  // Prescribers do not record weight in stone.
+  const kgPrefix = unit === 'st' ? `${formatWeight(last.kg, 'kg')}, ` : '';
   const facts = [
     {
       label: 'Latest weight',
       value: formatWeight(last.kg, unit),
-      detail: `BMI ${bmi} on ${formatDate(last.date, 'shortWithYear')}`,
+      detail: `${kgPrefix}BMI ${bmi} on ${formatDate(last.date, 'shortWithYear')}`,
     },
   ];
   // A period that begins at the start would repeat the next fact.
@@ -93,4 +96,13 @@ export function listFacts(report: Report, weightUnit: WeightUnit, formatter: For
     buildSideEffectFact(report, formatter),
     ...listWeightFacts(report, weightUnit, formatter),
   ];
+}
+
+/** Returns a caveat if the first dose was logged over a week after the start date, else ''. */
+export function formatLateLoggingNote(
+  { earliestDose, profile: { startDate } }: Report,
+  { formatDate }: Formatter,
+): string {
+  if (!earliestDose || countDaysBetween(startDate, earliestDose.date) <= 7) return '';
+  return `Start date: ${formatDate(startDate, 'shortWithYear')}. Doses were first logged on ${formatDate(earliestDose.date, 'shortWithYear')}, so that day may not be a dose change.`;
 }

@@ -1,4 +1,3 @@
-import type { DateRange } from '../calendar/calendarDate';
 import type { Formatter } from '../format/formatter';
 import { formatCount } from '../format/phrases';
 import { formatMedication } from '../progress/progressText';
@@ -54,9 +53,4 @@ export function formatCells({ cells }: SymptomRow, axis: GridAxis): string[] {
 export function formatTiming({ timing }: ReportEntry, formatter: Formatter): string {
   if (!timing) return BEFORE_FIRST_DOSE_TITLE;
   return `Day ${timing.daysAfterDose} after ${formatMedication(timing.dose, formatter)}`;
-}
-
-export function formatRange({ from, to }: DateRange, { formatDate }: Formatter): string {
-  const dates = from === to ? [from] : [from, to];
-  return dates.map((date) => formatDate(date, 'shortWithYear')).join(' – ');
 }

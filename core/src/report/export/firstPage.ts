@@ -33,13 +33,15 @@ function countFittingRows(rowLineCounts: number[], lineLimit: number): number {
 }
 
 /** Shares the page among the first grid, the dose changes and the notes, in that order of priority. */
-export function countFirstPageRows({ grids, periods, notes }: ReportDocument): FirstPageRowCounts {
+export function countFirstPageRows(document: ReportDocument): FirstPageRowCounts {
+  const { lateLoggingNote, grids, periods, notes } = document;
+  const lineCount = PAGE_LINE_COUNT - (lateLoggingNote ? 1 : 0);
   const gridRows = grids[0]?.rows ?? [];
   const gridLineCounts = gridRows.map(({ name }) => countLines(name, SYMPTOM_LINE_LENGTH));
   const reservedLineCount = Math.min(periods.rows.length, MIN_PERIOD_ROW_COUNT);
-  const gridRowCount = countFittingRows(gridLineCounts, PAGE_LINE_COUNT - reservedLineCount);
+  const gridRowCount = countFittingRows(gridLineCounts, lineCount - reservedLineCount);
 
-  const freeLineCount = PAGE_LINE_COUNT - sum(gridLineCounts.slice(0, gridRowCount));
+  const freeLineCount = lineCount - sum(gridLineCounts.slice(0, gridRowCount));
   const periodRowCount = Math.min(periods.rows.length, freeLineCount);
   const noteLineLimit = freeLineCount - periodRowCount - TABLE_HEAD_LINE_COUNT;
   return {

@@ -2,8 +2,7 @@ import type { Formatter } from '../../format/formatter';
 import { formatMedication } from '../../progress/progressText';
 import type { Preferences } from '../../records/profile';
 import type { Report } from '../report';
-import { listFacts, type Fact } from '../reportFacts';
-import { formatRange } from '../reportLabels';
+import { formatLateLoggingNote, listFacts, type Fact } from '../reportFacts';
 import type { SymptomGrid } from '../symptomGrid';
 import {
   buildBeforeFirstDoseTable,
@@ -21,6 +20,8 @@ export interface ReportDocument {
   rangeText: string;
   /** Says that the side effects are limited to one strength. Empty if they are not. */
   filterText: string;
+  /** Empty if doses were logged from the start. */
+  lateLoggingNote: string;
   facts: Fact[];
   grids: SymptomGrid[];
   weightTitle: string;
@@ -38,10 +39,11 @@ export function buildReportDocument(
 ): ReportDocument {
   const { range, selectedStrength, grids } = report;
   return {
-    rangeText: formatRange(range, formatter),
+    rangeText: formatter.formatDateRange(range),
     filterText: selectedStrength
       ? `Side effects and notes are limited to ${formatMedication(selectedStrength, formatter)}.`
       : '',
+    lateLoggingNote: formatLateLoggingNote(report, formatter),
     facts: listFacts(report, weightUnit, formatter),
     grids,
     weightTitle: `Weight (${weightUnit})`,

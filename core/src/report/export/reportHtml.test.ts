@@ -34,6 +34,18 @@ test('the first page names the strength filter', () => {
   expect(firstPage).toContain('Side effects and notes are limited to Wegovy 1 mg.');
 });
 
+test('the first page says that dose logging began long after the start', () => {
+  const { firstPage } = renderPages({ doses: [buildDose({ date: '2027-03-01' })] });
+
+  expect(firstPage).toContain('Start date: Jan 1, 2027. Doses were first logged on Mar 1, 2027');
+});
+
+test('a list of tablets has no site column', () => {
+  const { html } = renderPages({ doses: [buildDose({ form: 'tablet', site: null })] });
+
+  expect(html).not.toContain('Site');
+});
+
 test('the first page holds every listed symptom and the latest 3 of 20 dose changes', () => {
   const doses = Array.from({ length: 20 }, (_, index) =>
     buildDose({ date: addCalendarDays('2027-01-01', index), doseMg: index + 1 }),

@@ -55,6 +55,7 @@ export function renderReportHtml(document: ReportDocument, weightChartSvg: strin
   <header><h1>${REPORT_TITLE}</h1>${renderElement('p', rangeText)}</header>
   ${filterText && renderElement('strong', filterText)}
   ${renderFacts(facts)}
+  ${document.lateLoggingNote && renderElement('aside', document.lateLoggingNote)}
   ${grids[0] ? renderGrid(grids[0], rowCounts.grid) : ''}
   ${renderTable(periods, 'periods', rowCounts.periods)}
   <div class="columns">

@@ -17,7 +17,7 @@ export const REPORT_STYLES = /* CSS */ `
   dl div { width: 32%; padding: 9px 8px 0 0; }
   dl div:nth-child(3n + 1) { width: 36%; }
   dl b { display: block; color: #0f172a; font-size: 14px; line-height: 19px; }
-  strong { display: block; margin-top: 6px; }
+  strong, aside { display: block; margin-top: 6px; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr { break-inside: avoid; }
   th { font-size: 10px; font-weight: 600; text-align: left; border-bottom: 1px solid #64748b; }

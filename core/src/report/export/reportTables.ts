@@ -49,7 +49,12 @@ export function buildDoseTable({ doses }: Report, formatter: Formatter): Table {
     formatMedication(dose, formatter),
     dose.site ? SITE_NAMES[dose.site] : '',
   ]);
-  return { title: 'Doses', headers: ['Date', 'Dose', 'Site'], rows: rows.reverse() };
+  const columnCount = doses.some(({ site }) => site) ? 3 : 2;
+  return {
+    title: 'Doses',
+    headers: ['Date', 'Dose', 'Site'].slice(0, columnCount),
+    rows: rows.map((row) => row.slice(0, columnCount)).reverse(),
+  };
 }
 
 function listEntryCells({ date, symptom, severity }: ReportEntry, formatter: Formatter): string[] {

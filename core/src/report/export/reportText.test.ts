@@ -29,6 +29,8 @@ Latest weight: 92 kg. BMI 23 on Jan 16, 2027
 Change in this period: +1 kg. From 91 kg on Jan 2, 2027
 Change since the start: −8 kg (−8%). From 100 kg on Dec 1, 2026
 
+Start date: Dec 1, 2026. Doses were first logged on Jan 2, 2027, so that day may not be a dose change.
+
 DAYS AFTER A DOSE
 Nausea
 - Day 1: strong, 1 time

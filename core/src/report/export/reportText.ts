@@ -34,6 +34,7 @@ export function renderReportText(document: ReportDocument): string {
     [REPORT_TITLE.toUpperCase(), rangeText, SOURCE_NOTE],
     [filterText],
     facts.map(renderFact),
+    [document.lateLoggingNote],
     ...grids.map(renderGrid),
     ...[beforeFirstDose, periods, intake, notes, doses].map(renderTable),
     [DISCLAIMER],

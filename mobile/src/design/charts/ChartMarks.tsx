@@ -7,6 +7,7 @@ import { buildDotsPath, buildLinePath } from './plotGeometry';
 
 const SCATTER_RADIUS = 2.5;
 const BAR_WIDTH = 20;
+const BAR_RADIUS = 6;
 
 interface SeriesProps {
   plot: Plot;
@@ -74,7 +75,7 @@ export function ChartBars({ plot, points, color = 'primary' }: SeriesProps): Rea
       y={plot.scaleY(y)}
       width={BAR_WIDTH}
       height={plot.bottom - plot.scaleY(y)}
-      rx={6}
+      rx={Math.min(BAR_RADIUS, (plot.bottom - plot.scaleY(y)) / 2)}
       fill={colors[color]}
     />
   ));

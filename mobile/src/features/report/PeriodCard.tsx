@@ -3,7 +3,6 @@ import { formatIntake, INTAKE_NAMES } from '@weektide/core/progress/averageIntak
 import { formatStrength } from '@weektide/core/progress/progressText';
 import type { Report } from '@weektide/core/report/report';
 import { listFacts } from '@weektide/core/report/reportFacts';
-import { formatRange } from '@weektide/core/report/reportLabels';
 import type { ReactElement } from 'react';
 import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
@@ -33,7 +32,7 @@ export function PeriodCard({ report }: { report: Report }): ReactElement {
   const formatter = useFormatter();
   return (
     <Card>
-      <CardHeader title="In this period" subtitle={formatRange(report.range, formatter)} />
+      <CardHeader title="In this period" subtitle={formatter.formatDateRange(report.range)} />
       {report.periods.length > 1 && <DoseChangesRow report={report} />}
       {listFacts(report, weightUnit, formatter).map((fact) => (
         <ValueRow key={fact.label} {...fact} />

@@ -1,4 +1,5 @@
 import { DISCLAIMER } from '@weektide/core/disclaimer';
+import { formatLateLoggingNote } from '@weektide/core/report/reportFacts';
 import { REPORT_TITLE } from '@weektide/core/report/reportLabels';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { Caption } from '@/design/components/Caption';
 import { Card } from '@/design/components/Card';
 import { EmptyState } from '@/design/components/EmptyState';
 import { Screen } from '@/design/components/Screen';
+import { useFormatter } from '@/services/calendar/calendarContext';
 import { BeforeFirstDoseCard } from './BeforeFirstDoseCard';
 import { PeriodCard } from './PeriodCard';
 import { RangePicker } from './RangePicker';
@@ -19,6 +21,7 @@ export function ReportScreen(): ReactElement {
   const reportRange = useReportRange();
   const [strengthKey, setStrengthKey] = useState<string>();
   const report = useReport({ ...reportRange.range, strengthKey });
+  const lateLoggingNote = formatLateLoggingNote(report, useFormatter());
 
   return (
     <Screen title={REPORT_TITLE} footer={<ShareButtons report={report} />}>
@@ -36,6 +39,7 @@ export function ReportScreen(): ReactElement {
           />
         </Card>
       )}
+      {lateLoggingNote !== '' && <Caption align="center">{lateLoggingNote}</Caption>}
       <BeforeFirstDoseCard report={report} />
       <PeriodCard report={report} />
       <Caption align="center">{DISCLAIMER}</Caption>

@@ -13,13 +13,13 @@ export function ShareButtons({ report }: { report: Report }): ReactElement {
         label="Share text"
         variant="outline"
         isLoading={pendingFormat === 'text'}
-        onPress={() => void shareReport('text')}
+        onPress={() => shareReport('text')}
         style={styles.button}
       />
       <Button
         label="Share PDF"
         isLoading={pendingFormat === 'pdf'}
-        onPress={() => void shareReport('pdf')}
+        onPress={() => shareReport('pdf')}
         style={styles.button}
       />
     </Row>

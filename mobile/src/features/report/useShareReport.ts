@@ -3,30 +3,33 @@ import { buildReportDocument } from '@weektide/core/report/export/reportDocument
 import { renderReportHtml } from '@weektide/core/report/export/reportHtml';
 import { renderReportText } from '@weektide/core/report/export/reportText';
 import type { Report } from '@weektide/core/report/report';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useSetToast } from '@/design/toast/ToastProvider';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { usePreferences } from '@/services/records/usePlan';
 import { useServices } from '@/services/services';
+import { useExclusiveTask } from '../transfer/useExclusiveTask';
 import { renderWeightChartSvg } from './weightChartSvg';
+
+const FAILURE_MESSAGE =
+  "Couldn't share the report. Check that your phone has free space, then try again.";
 
 type ReportFormat = 'pdf' | 'text';
 
 interface ReportSharing {
   /** The format that is being shared. Further calls of `shareReport` do nothing until it is null. */
   pendingFormat: ReportFormat | null;
-  shareReport: (format: ReportFormat) => Promise<void>;
+  shareReport: (format: ReportFormat) => void;
 }
 
 export function useShareReport(report: Report): ReportSharing {
-  const { fileExchange, reportError } = useServices();
+  const { fileExchange } = useServices();
   const { regionCode } = useLocale();
   const preferences = usePreferences();
   const formatter = useFormatter();
   const setToast = useSetToast();
-  const [pendingFormat, setPendingFormat] = useState<ReportFormat | null>(null);
-  // State would still be null for a second tap that arrives before the next render.
-  const isPendingRef = useRef(false);
+  const { isRunning, runTask } = useExclusiveTask();
+  const [latestFormat, setLatestFormat] = useState<ReportFormat | null>(null);
 
   function openShareSheet(format: ReportFormat): Promise<void> {
     const document = buildReportDocument(report, preferences, formatter);
@@ -47,21 +50,13 @@ export function useShareReport(report: Report): ReportSharing {
     });
   }
 
-  async function shareReport(format: ReportFormat): Promise<void> {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
-    setPendingFormat(format);
-    try {
-      await openShareSheet(format);
-    } catch (error) {
-      reportError(error);
-      setToast({
-        message: "Couldn't share the report. Check that your phone has free space, then try again.",
-      });
-    }
-    isPendingRef.current = false;
-    setPendingFormat(null);
+  function shareReport(format: ReportFormat): void {
+    if (!isRunning) setLatestFormat(format);
+    runTask(
+      () => openShareSheet(format),
+      () => setToast({ message: FAILURE_MESSAGE }),
+    );
   }
 
-  return { pendingFormat, shareReport };
+  return { pendingFormat: isRunning ? latestFormat : null, shareReport };
 }

@@ -1,5 +1,3 @@
-import type { DateRange } from '@weektide/core/calendar/calendarDate';
-import type { Formatter } from '@weektide/core/format/formatter';
 import { findDateRange } from '@weektide/core/transfer/importSummary';
 import type { LogRecord } from '@weektide/core/transfer/importTypes';
 import type { ReactElement } from 'react';
@@ -17,11 +15,6 @@ interface SummaryCardProps {
   newRecords: LogRecord[];
   existingCount: number;
   skippedCount: number;
-}
-
-function formatDateRange({ from, to }: DateRange, formatter: Formatter): string {
-  const dates = from === to ? [from] : [from, to];
-  return dates.map((date) => formatter.formatDate(date, 'shortWithYear')).join(' – ');
 }
 
 export function SummaryCard({
@@ -45,7 +38,7 @@ export function SummaryCard({
           {title}
         </AppText>
         <AppText color="textSecondary">
-          {range ? formatDateRange(range, formatter) : 'This file has no new entries.'}
+          {range ? formatter.formatDateRange(range) : 'This file has no new entries.'}
         </AppText>
         {skippedCount > 0 && (
           <Caption>{`${formatter.formatNumber(skippedCount)} skipped, listed below`}</Caption>
