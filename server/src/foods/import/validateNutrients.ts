@@ -1,9 +1,8 @@
+import { KJ_PER_KCAL } from '@weektide/core/units/energy';
 import { isInRange, type NumberRange } from '@weektide/core/records/limits';
 import { roundToDecimals } from '@weektide/core/units/decimal';
 import type { NutrientsPer100G } from '../foodEntry';
 import type { SkipReason, SourceNutrients } from './sourceFood';
-
-const KILOJOULES_PER_KCAL = 4.184;
 
 /** Pure fat has 900 kcal in 100 g. The margins allow for values scaled up from a rounded label. */
 const KCAL_RANGE: NumberRange = { min: 0, max: 950 };
@@ -18,7 +17,7 @@ function chooseKcal(
   macronutrientKcal: number,
 ): number | undefined {
   if (kilojoules === undefined) return kcal;
-  const convertedKcal = kilojoules / KILOJOULES_PER_KCAL;
+  const convertedKcal = kilojoules / KJ_PER_KCAL;
   if (kcal === undefined) return convertedKcal;
 
   const toleranceKcal = 10 + 0.1 * macronutrientKcal;
