@@ -27,8 +27,8 @@ test('reads a file with no unit in the unit of --weight-unit', () => {
 });
 
 test.each([
-  [[], 'Which unit is the weight “231.4” in? Answer with --weight-unit kg|lb|st.'],
-  [['--weight-unit', 'oz'], '--weight-unit must be one of kg, lb, st; received oz'],
+  [[], 'Which unit is the weight “231.4” in? Answer with --weight-unit kg|lb|st|st.lb.'],
+  [['--weight-unit', 'oz'], '--weight-unit must be one of kg, lb, st, st.lb; received oz'],
 ])(
   'exits with 1 and prints no record for a file with no unit and the options %j',
   (options, message) => {

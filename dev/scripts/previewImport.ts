@@ -2,8 +2,11 @@ import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
-import { preferencesSchema } from '@weektide/core/records/profile';
-import { DATE_ORDERS, type ImportAnswers } from '@weektide/core/transfer/importTypes';
+import {
+  DATE_ORDERS,
+  WEIGHT_NOTATIONS,
+  type ImportAnswers,
+} from '@weektide/core/transfer/importTypes';
 import { formatQuestion } from '@weektide/core/transfer/questions';
 import { readImport } from '@weektide/core/transfer/readImport';
 import { MAX_IMPORT_BYTES } from '@weektide/core/transfer/unpackFile';
@@ -14,7 +17,7 @@ interface AnswerOption<Choice extends string = string> {
 }
 
 const ANSWER_OPTIONS = {
-  weightUnit: { flag: '--weight-unit', choices: preferencesSchema.shape.weightUnit.options },
+  weightUnit: { flag: '--weight-unit', choices: WEIGHT_NOTATIONS },
   dateOrder: { flag: '--date-order', choices: DATE_ORDERS },
 };
 
