@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { Chart } from './Chart';
 import { buildDateAxis } from './dateAxis';
 import { layOutAxisLabels } from './labelLayout';
+import { createPlot } from './plotGeometry';
 
 const PLOT = { right: 300, scaleX: (value) => value };
 
@@ -26,6 +27,16 @@ test('a drag shows the nearest reading, and formats no other', () => {
 
   expect(screen.getByText('Last reading')).toBeOnTheScreen();
   expect(readings[0].label).not.toHaveBeenCalled();
+});
+
+// The margins are 8 points.
+test.each([
+  [[10, 20], 12, 28],
+  [[10, 10], 10, 58],
+])('in a plot 116 wide with the domain %j, %i is at %i', (domain, value, expected) => {
+  const axis = { domain, ticks: [] };
+
+  expect(createPlot({ width: 116, height: 100 }, axis, axis).scaleX(value)).toBe(expected);
 });
 
 test('an emphasized label displaces the one that it overlaps', () => {

@@ -6,15 +6,14 @@ import {
   type DateRange,
 } from '@weektide/core/calendar/calendarDate';
 import type { DateFormatter, DateStyle } from '@weektide/core/format/dateFormatter';
-import { scaleUtc } from 'd3-scale';
+import { utcTicks } from 'd3-time';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Axis, AxisTick } from './chartTypes';
 
 const TICK_COUNT = 4;
 
 function listRoundDates({ from, to }: DateRange): CalendarDate[] {
-  return scaleUtc([new Date(from), new Date(to)], [0, 1])
-    .ticks(TICK_COUNT)
+  return utcTicks(new Date(from), new Date(to), TICK_COUNT)
     .map((instant) => instant.getTime() / millisecondsInDay)
     .filter(Number.isInteger)
     .map(fromEpochDay);

@@ -1,10 +1,14 @@
-import { scaleLinear } from 'd3-scale';
 import { curveLinear, curveMonotoneX, line } from 'd3-shape';
 import type { Axis, ChartPoint, Plot } from './chartTypes';
 import { estimateTextWidth } from './labelLayout';
 
 const MARGINS = { top: 28, right: 8, bottom: 28, left: 8 };
 const Y_LABEL_GAP = 6;
+
+/** Maps `domain` linearly onto `start` to `end`. A domain of one value maps to the middle. */
+function createScale({ domain: [min, max] }: Axis, start: number, end: number): Plot['scaleX'] {
+  return (value) => start + (end - start) * (min === max ? 0.5 : (value - min) / (max - min));
+}
 
 export function createPlot(
   { width, height }: { width: number; height: number },
@@ -22,8 +26,8 @@ export function createPlot(
     right,
     top: MARGINS.top,
     bottom,
-    scaleX: scaleLinear(xAxis.domain, [left, right]),
-    scaleY: scaleLinear(yAxis.domain, [bottom, MARGINS.top]),
+    scaleX: createScale(xAxis, left, right),
+    scaleY: createScale(yAxis, bottom, MARGINS.top),
   };
 }
 

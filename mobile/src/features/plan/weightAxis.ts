@@ -1,7 +1,7 @@
 import type { Formatter } from '@weektide/core/format/formatter';
 import type { WeightUnit } from '@weektide/core/records/profile';
 import { convertFromKg, convertToKg, splitIntoStoneAndPounds } from '@weektide/core/units/weight';
-import { scaleLinear } from 'd3-scale';
+import { ticks as listRoundValues } from 'd3-array';
 import type { Axis } from '@/design/charts/chartTypes';
 
 const TICK_COUNT = 4;
@@ -13,7 +13,7 @@ const STONE_STEPS_POUNDS = [2, 7, 14, 28, 70, 140];
 
 /** Returns round values in `unit` from `min` to `max`. For stone, all values are in pounds. */
 function listTickValues(min: number, max: number, unit: WeightUnit): number[] {
-  if (unit !== 'st') return scaleLinear([min, max], [0, 1]).ticks(TICK_COUNT);
+  if (unit !== 'st') return listRoundValues(min, max, TICK_COUNT);
   const step = STONE_STEPS_POUNDS.findLast((pounds) => 2 * pounds <= max - min) ?? 1;
   const firstIndex = Math.ceil(min / step);
   return Array.from(
