@@ -62,7 +62,7 @@ test.each([
   ['a decimal point read as a colon', 'uk', { '3.6g': '3:6g' }],
   ['dropped spaces', 'us', { 'Total Fat 8g': 'TotalFat8g' }],
   ['a plural name that touches its value', 'canadian', { 'Fibres 0 g': 'Fibres0g' }],
-  ['0 read as O', 'canadian', { 'Fibres 0 g': 'Fibres Og' }],
+  ['0 read as O', 'canadian', { 'Fibres 0 g': 'FibresOg' }],
   ['a misspelled name', 'us', { Carbohydrate: 'Cartohydrale' }],
   ['a lost decimal point', 'euMultilingual', { '57,5 g': '575 g' }],
   ['two cells in one box', 'uk', { '8.0g      3.6g': '8.0g .... 3.6g' }],
@@ -123,7 +123,9 @@ test('reads a table that is printed as two halves', () => {
 });
 
 test('reads a label whose zeros are all recognized as letters', () => {
-  const boxes = buildTextBoxes('NutritionFacts\nCaloriesO\nTotalFatOg\nTotalCarb.Og\nProtein Dg');
+  const boxes = buildTextBoxes(
+    'NutritionFacts\nCaloriesO\nTotalFatOg\nTotalCarbohydrateOg\nProtein Dg',
+  );
 
   expect(parseLabel(boxes).estimate).toMatchObject({ kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 });
 });

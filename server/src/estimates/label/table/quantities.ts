@@ -21,8 +21,8 @@ const DIGITS_PATTERN = [
   // Letters that resemble digits count directly before "g", as in "og" and "l.sg".
   /(?:(?<![a-z])(?:[ol]|[sd](?=g))|\d)[\dol]{0,2}(?:[.,:][\dols]{1,2})?(?= ?g(?![a-z]))/,
   /\d(?:\d|o(?![a-z]))*(?:(?:[,·]|\. ?)\d+)?/,
-  // The zero of "calories o".
-  /(?<![a-z])o$/,
+  // The zeros of "carbohydrateog", "fibresog" and "calories o".
+  /(?<=[es])o(?= ?g(?![a-z]))|(?<![a-z])o$/,
 ]
   .map(({ source }) => source)
   .join('|');
