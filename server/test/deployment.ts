@@ -62,7 +62,12 @@ export async function createDeployment(nodeArguments = SOURCE_ARGUMENTS): Promis
     const child = spawn(process.execPath, nodeArguments, {
       cwd: path.dirname(SERVER_DIRECTORY),
       // Inherits no store or vision model from the shell.
-      env: { PGPASSWORD: process.env.PGPASSWORD, ...environment, ...variables },
+      env: {
+        NODE_ENV: 'production',
+        PGPASSWORD: process.env.PGPASSWORD,
+        ...environment,
+        ...variables,
+      },
       stdio: ['ignore', logFile.fd, logFile.fd],
     });
     const exit = once(child, 'exit');

@@ -80,7 +80,7 @@ export async function startFakePlayStore() {
   const subscriptions = new Map();
   const accessTokens = [];
 
-  const app = fastify({ forceCloseConnections: true });
+  const app = fastify({ forceCloseConnections: true, routerOptions: { maxParamLength: 4096 } });
   registerTokenRoute(app, publicKey, accessTokens);
   app.register(async (scope) => registerPurchaseRoutes(scope, subscriptions, accessTokens), {
     prefix: '/androidpublisher/v3/applications/:packageName/purchases',

@@ -169,7 +169,9 @@ test('an account whose files cannot be deleted remains, so that the user can ret
 test("the operator's command deletes an account by address and prints its log line", async () => {
   const scriptArguments = [user.email.toUpperCase()];
 
-  const { stdout } = runScript('account/deleteAccount.cli.ts', server.environment, { scriptArguments });
+  const { stdout } = runScript('account/deleteAccount.cli.ts', server.environment, {
+    scriptArguments,
+  });
 
   expect(JSON.parse(stdout).deletedUserId).toBe(user.userId);
   expect((await user.request('GET', '/sync')).json().code).toBe('account_deleted');

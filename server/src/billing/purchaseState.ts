@@ -1,11 +1,12 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { purchases } from '../db/schema/purchases';
 import { users } from '../db/schema/users';
+import { IS_PLACEHOLDER_USER } from '../restore/lostAccounts';
 import type { Subscription } from './storeClient';
 
 type Purchase = typeof purchases.$inferSelect;
@@ -35,7 +36,8 @@ export async function isBoughtByOtherUser(
 ): Promise<boolean> {
   const buyerUserId = z.uuid().safeParse(subscription.buyerUserId).data;
   if (!buyerUserId || buyerUserId === userId) return false;
-  return (await database.$count(users, eq(users.id, buyerUserId))) > 0;
+  const isBuyer = and(eq(users.id, buyerUserId), not(IS_PLACEHOLDER_USER));
+  return (await database.$count(users, isBuyer)) > 0;
 }
 
 /** Does nothing unless `key.userId` holds the purchase. */

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startBillingTestServer } from '../../test/billingTestServer';
 import { purchases } from '../db/schema/purchases';
+import { createPlaceholderUser } from '../restore/lostAccounts';
 
 let server;
 
@@ -119,6 +121,15 @@ describe.each(['apple', 'google'])('%s', (store) => {
     await otherUser.request('DELETE', '/account');
 
     expect((await user.submitReceipt(receipt)).json().entitlement).toBe('active');
+  });
+
+  test('a new account can claim the purchase of an account that a restore lost', async () => {
+    const userId = randomUUID();
+    await createPlaceholderUser(server.dependencies, userId);
+
+    await user.purchaseSubscription({ userId });
+
+    expect(await user.getEntitlement()).toBe('active');
   });
 
   test('deleting the account deletes its purchase', async () => {

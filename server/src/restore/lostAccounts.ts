@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Storage } from '../context';
 import { photos } from '../db/schema/photos';
 import { users } from '../db/schema/users';
@@ -8,10 +8,10 @@ import { storePhoto } from '../media/storePhoto';
 // A restore loses every account created after the backup. Its phones sign in again, receive a new
 // user id and resend their records, but not their photos, which are still on disk under the old id.
 
-/**
- * Creates a user that owns the photos of `userId`, unless that user exists. Its `email` is its id,
- * which is not an address, so nobody can sign in to it.
- */
+/** A placeholder's `email` is its id, which is not an address, so nobody can sign in to it. */
+export const IS_PLACEHOLDER_USER = sql`${users.email} = ${users.id}::text`;
+
+/** Creates a user that only owns the photos of `userId`, unless that user exists. */
 export async function createPlaceholderUser({ database }: Storage, userId: string): Promise<void> {
   await database
     .insert(users)
@@ -26,7 +26,7 @@ export async function recoverLostPhotos(
   userId: string,
 ): Promise<void> {
   const { database, mediaDirectory } = storage;
-  const isPlaceholder = and(eq(users.id, previousUserId), eq(users.email, previousUserId));
+  const isPlaceholder = and(eq(users.id, previousUserId), IS_PLACEHOLDER_USER);
   if ((await database.$count(users, isPlaceholder)) === 0) return;
 
   const lostPhotos = await database.select().from(photos).where(eq(photos.userId, previousUserId));
