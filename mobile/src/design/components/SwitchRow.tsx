@@ -15,7 +15,8 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          // Switch does not convert `aria-label` for its native view.
+          accessibilityLabel={content.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
