@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import { MIN_TOUCH_SIZE, spacing } from '../tokens';
+import { useHasLargeText } from '../useHasLargeText';
 import { AppText } from './AppText';
 import { Caption } from './Caption';
 import { IconTile } from './IconTile';
@@ -26,6 +27,7 @@ interface ListRowProps extends ListRowContent {
   isChecked?: boolean;
 }
 
+/** With large text, the icon is omitted and a wide `trailing` wraps below the titles. */
 export function ListRow({
   title,
   subtitle,
@@ -37,10 +39,12 @@ export function ListRow({
   isChecked,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} isDanger={isDanger} />)}
-      <View style={styles.titles}>
+      {!hasLargeText && (leading ?? (icon && <IconTile icon={icon} isDanger={isDanger} />))}
+      <View style={hasLargeText ? styles.wideTitles : styles.titles}>
         <AppText variant="bodyStrong" color={isDanger ? 'danger' : 'text'}>
           {title}
         </AppText>
@@ -50,13 +54,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
       onPress={() => onPress()}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -65,5 +69,12 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
+    rowGap: 0,
+  },
   titles: { flex: 1 },
+  wideTitles: { flexGrow: 1, flexBasis: '70%' },
 });

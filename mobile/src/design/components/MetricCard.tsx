@@ -2,6 +2,7 @@ import type { QuantityPart } from '@weektide/core/format/quantityFormatter';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../tokens';
+import { useHasLargeText } from '../useHasLargeText';
 import { Caption } from './Caption';
 import { Card } from './Card';
 import { Quantity } from './Quantity';
@@ -25,13 +26,14 @@ export function MetricCard({
   onPress,
   children,
 }: MetricCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
       <Touchable
         role="button"
         aria-label={accessibilityLabel}
         onPress={onPress}
-        style={styles.summary}
+        style={[styles.summary, hasLargeText && styles.fullWidth]}
       >
         {artwork}
         <View style={styles.texts}>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   texts: { flex: 1 },
 });
