@@ -55,6 +55,8 @@ export function TextField({
         <TextInput
           aria-label={unit ? `${label}, ${unit}` : label}
           maxFontSizeMultiplier={2}
+          // iOS scrolls a multiline field clear of the keyboard only if it has no scrolling of its own.
+          scrollEnabled={false}
           placeholderTextColor={colors.textSecondary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
