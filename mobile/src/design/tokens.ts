@@ -24,3 +24,6 @@ export type TextVariant = keyof typeof typography;
 
 /** The font scale limit for text inside a shape of fixed size, such as a ring or a tab. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.2;
+
+/** The font scale limit for a title that does not scroll. */
+export const HEADER_FONT_SCALE = 1.4;

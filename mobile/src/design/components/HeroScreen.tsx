@@ -1,9 +1,8 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../tokens';
 import { HeroBackground } from './HeroBackground';
+import { LightStatusBar } from './LightStatusBar';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 /** Lets the last card of a tab scroll above a toast. */
@@ -15,10 +14,9 @@ interface HeroScreenProps extends ScreenFrameProps {
 }
 
 export function HeroScreen({ hero, children, footer, isTab }: HeroScreenProps): ReactElement {
-  const isFocused = useIsFocused();
   return (
     <ScreenFrame footer={footer} isTab={isTab} statusBarColor="hero">
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <ScrollView keyboardShouldPersistTaps="handled">
         <View>
           <HeroBackground />

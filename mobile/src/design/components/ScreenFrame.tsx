@@ -34,7 +34,7 @@ export function ScreenFrame({
         <View style={{ height: insets.top, backgroundColor: colors[statusBarColor] }} />
         <View style={styles.fill}>
           {children}
-          <ToastHost bottomOffset={isTab ? spacing.xl : spacing.sm} />
+          <ToastHost style={[styles.toast, { bottom: isTab ? spacing.lg : 0 }]} />
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
@@ -44,5 +44,6 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  toast: { position: 'absolute', left: 0, right: 0 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

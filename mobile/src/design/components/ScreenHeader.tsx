@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../tokens';
+import { HEADER_FONT_SCALE, spacing } from '../tokens';
 import { useCloseScreen } from '../useCloseScreen';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -34,7 +34,7 @@ export function ScreenHeader({
       <AppText
         role="heading"
         variant={exit === 'none' ? 'display' : 'title'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={HEADER_FONT_SCALE}
         style={styles.title}
       >
         {title}

@@ -6,9 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../theme';
 import { ToastHost } from '../toast/ToastHost';
-import { radius, spacing } from '../tokens';
+import { HEADER_FONT_SCALE, radius, spacing } from '../tokens';
 import { useCloseScreen } from '../useCloseScreen';
 import { AppText } from './AppText';
+import { LightStatusBar } from './LightStatusBar';
 import { Row } from './Row';
 
 const DISMISS_DISTANCE = 80;
@@ -45,6 +46,7 @@ export function Sheet({ title, headerAction, children }: SheetProps): ReactEleme
       onAccessibilityEscape={closeScreen}
       style={[styles.screen, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
     >
+      <LightStatusBar />
       <View style={styles.backdrop}>
         <Pressable
           role="button"
@@ -52,7 +54,7 @@ export function Sheet({ title, headerAction, children }: SheetProps): ReactEleme
           onPress={closeScreen}
           style={StyleSheet.absoluteFill}
         />
-        <ToastHost bottomOffset={spacing.sm} />
+        <ToastHost />
       </View>
       <Animated.View
         style={[
@@ -65,7 +67,7 @@ export function Sheet({ title, headerAction, children }: SheetProps): ReactEleme
           <View style={styles.header}>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
             <Row isSpaced isWrapping>
-              <AppText role="heading" variant="title">
+              <AppText role="heading" variant="title" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
                 {title}
               </AppText>
               {headerAction}
@@ -82,7 +84,7 @@ export function Sheet({ title, headerAction, children }: SheetProps): ReactEleme
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  backdrop: { flexGrow: 1, minHeight: MIN_BACKDROP_HEIGHT },
+  backdrop: { flexGrow: 1, justifyContent: 'flex-end', minHeight: MIN_BACKDROP_HEIGHT },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   handle: { alignSelf: 'center', width: 40, height: 5, borderRadius: radius.pill },

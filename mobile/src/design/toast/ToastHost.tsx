@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { useTheme } from '../theme';
@@ -8,7 +8,7 @@ import { radius, spacing } from '../tokens';
 import { useSetToast, useToast } from './ToastProvider';
 
 /** Every screen has its own host, because a native modal would cover one at the root. */
-export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
+export function ToastHost({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { colors } = useTheme();
   const toast = useToast();
   const setToast = useSetToast();
@@ -17,7 +17,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
 
   const { message, action } = toast;
   return (
-    <View style={[styles.toast, { backgroundColor: colors.toast, bottom: bottomOffset }]}>
+    <View style={[styles.toast, { backgroundColor: colors.toast }, style]}>
       <AppText variant="captionStrong" color="onToast" style={styles.message}>
         {message}
       </AppText>
@@ -41,9 +41,8 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

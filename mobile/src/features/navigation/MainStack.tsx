@@ -1,31 +1,29 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactElement } from 'react';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
 import { useTheme } from '@/design/theme';
 import { PhotoUploader } from '../photos/PhotoUploader';
 import { ReminderScheduler } from '../reminders/ReminderScheduler';
 import { renderGatedScreen } from '../shared/loggingGate';
-
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  contentStyle: { backgroundColor: 'transparent' },
-};
+import { getScreenOptions } from './screenOptions';
 
 export function MainStack(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The navigators' own background shows during transitions, and is light by default.
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
   return (
-    <>
-      <Stack
-        screenLayout={renderGatedScreen}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenLayout={renderGatedScreen} screenOptions={getScreenOptions}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="log/index" options={SHEET_OPTIONS} />
-        <Stack.Screen name="log/water" options={SHEET_OPTIONS} />
-        <Stack.Screen name="log/weight" options={SHEET_OPTIONS} />
       </Stack>
       <ReminderScheduler />
       <PhotoUploader />
-    </>
+    </ThemeProvider>
   );
 }
