@@ -4,10 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/design/components/Card';
 import { IconButton } from '@/design/components/IconButton';
 import { ListRow } from '@/design/components/ListRow';
-import { spacing } from '@/design/tokens';
+import { useTheme } from '@/design/theme';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -18,11 +17,12 @@ interface LibraryRowProps {
 }
 
 export function LibraryRow({ record, onLog, onDelete }: LibraryRowProps): ReactElement {
+  const { colors } = useTheme();
   const formatter = useFormatter();
   const food = record.payload;
   return (
     <SwipeToDelete testId={`libraryRow:${record.id}`} onDelete={onDelete}>
-      <Card style={styles.card}>
+      <View style={[styles.row, { backgroundColor: colors.surface }]}>
         <View style={styles.food}>
           <ListRow
             title={food.name}
@@ -38,18 +38,12 @@ export function LibraryRow({ record, onLog, onDelete }: LibraryRowProps): ReactE
           color="textSecondary"
           onPress={onDelete}
         />
-      </Card>
+      </View>
     </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    padding: spacing.md,
-    paddingRight: spacing.sm,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
   food: { flex: 1 },
 });

@@ -1,17 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { searchLibrary, type LibraryRecord } from '@weektide/core/nutrition/library';
 import { MAX_NAME_LENGTH } from '@weektide/core/records/limits';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
+import { CardList } from '@/design/components/CardList';
 import { EmptyState } from '@/design/components/EmptyState';
 import { Screen } from '@/design/components/Screen';
 import { TextField } from '@/design/components/TextField';
-import { spacing } from '@/design/tokens';
 import { useSelectDate, useSelectedDate, useToday } from '@/services/calendar/calendarContext';
 import { MealSlotControl } from '../mealSlots/MealSlotControl';
 import { useGetCurrentMealSlot } from '../mealSlots/useGetCurrentMealSlot';
@@ -73,33 +71,20 @@ export function LibraryScreen(): ReactElement {
         returnKeyType="search"
       />
       <MealSlotControl value={slot} onChange={setSlot} />
-      <FlashList
-        data={searchLibrary(library, query)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: record }) => (
-          <View style={styles.row}>
-            <LibraryRow
-              record={record}
-              onLog={() => logFood(record, slot)}
-              onDelete={() => deleteFood(record)}
-            />
-          </View>
+      <CardList
+        items={searchLibrary(library, query)}
+        getKey={({ id }) => id}
+        renderItem={(record) => (
+          <LibraryRow
+            record={record}
+            onLog={() => logFood(record, slot)}
+            onDelete={() => deleteFood(record)}
+          />
         )}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState icon={Search} title="No saved food matches" message="Try a shorter word." />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg },
-  listContent: { paddingBottom: spacing.xxl * 2 },
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

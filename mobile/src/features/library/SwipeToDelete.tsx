@@ -37,7 +37,7 @@ export function SwipeToDelete({ testId, onDelete, children }: SwipeToDeleteProps
     });
 
   return (
-    <View>
+    <View style={styles.container}>
       <Animated.View
         aria-hidden
         style={[styles.backdrop, { backgroundColor: colors.dangerTint }, backdropStyle]}
@@ -52,12 +52,13 @@ export function SwipeToDelete({ testId, onDelete, children }: SwipeToDeleteProps
 }
 
 const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
   backdrop: {
     position: 'absolute',
     inset: 0,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: spacing.xl,
-    borderRadius: radius.card,
+    borderRadius: radius.banner,
   },
 });
