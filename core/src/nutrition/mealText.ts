@@ -23,10 +23,12 @@ export function formatNutrientSummary(nutrients: Nutrients, formatter: Formatter
   return joinFacts(energy, formatProtein(nutrients, formatter));
 }
 
-/** Returns "1 cup · 158 g". */
+/** Returns "1 cup · 158 g". Omits a `portionLabel` that is itself a weight in grams. */
 export function formatItemAmount(item: MealItem, { formatNumber }: Formatter): string {
   const weight = `${formatNumber(item.grams, item.grams < 10 ? 1 : 0)} g`;
-  return item.portionLabel === weight ? weight : joinFacts(item.portionLabel, weight);
+  if (!item.portionLabel || /^[\d.]+ g$/.test(item.portionLabel)) return weight;
+  const label = item.portionLabel.replace(/\d+\.\d+/g, (text) => formatNumber(Number(text), 3));
+  return joinFacts(label, weight);
 }
 
 /** Names the date unless it is `today`. */
