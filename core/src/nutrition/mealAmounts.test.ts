@@ -2,9 +2,10 @@ import { describe, expect, test } from 'vitest';
 import {
   createMealAmounts,
   getEatenAmount,
+  getEatenItems,
   getEatenNutrients,
   listInvalidNutrients,
-  setMealItems,
+  setEatenItems,
   setNutrientText,
   setPortionMultiplier,
 } from './mealAmounts';
@@ -69,38 +70,45 @@ describe('setNutrientText', () => {
   });
 });
 
-describe('setMealItems', () => {
+test('getEatenItems applies the portion to each item', () => {
+  expect(getEatenItems(setPortionMultiplier(AMOUNTS, 2))).toMatchObject([
+    { grams: 200, kcal: 300 },
+    { grams: 60, kcal: 162 },
+  ]);
+});
+
+describe('setEatenItems', () => {
   test('makes a nutrient unknown when its only source is removed', () => {
-    const amounts = setMealItems(AMOUNTS, [EGGS]);
+    const amounts = setEatenItems(AMOUNTS, [EGGS]);
 
     expect(getEatenNutrients(amounts)).toMatchObject({ kcal: 150, proteinG: 12, fiberG: null });
   });
 
   test('keeps a typed correction', () => {
-    const amounts = setMealItems(setNutrientText(AMOUNTS, 'kcal', '300'), [EGGS]);
+    const amounts = setEatenItems(setNutrientText(AMOUNTS, 'kcal', '300'), [EGGS]);
 
     expect(getEatenAmount(amounts, 'kcal')).toBe(219);
   });
 
   test('adds a food to values that were typed without items', () => {
-    const amounts = setMealItems(createMealAmounts({ kcal: 400 }), [TOAST]);
+    const amounts = setEatenItems(createMealAmounts({ kcal: 400 }), [TOAST]);
 
     expect(getEatenAmount(amounts, 'kcal')).toBe(481);
   });
 
-  test('applies the portion to the items', () => {
-    const amounts = setMealItems(setPortionMultiplier(AMOUNTS, 2), [TOAST]);
+  test('does not apply the portion to an added food', () => {
+    const amounts = setPortionMultiplier(createMealAmounts({ kcal: 400 }), 0.25);
 
-    expect(getEatenAmount(amounts, 'kcal')).toBe(162);
+    expect(getEatenAmount(setEatenItems(amounts, [TOAST]), 'kcal')).toBe(181);
   });
 
   test('drops a correction that is larger than the remaining items', () => {
-    const amounts = setMealItems(setNutrientText(AMOUNTS, 'kcal', '100'), [TOAST]);
+    const amounts = setEatenItems(setNutrientText(AMOUNTS, 'kcal', '100'), [TOAST]);
 
     expect(getEatenAmount(amounts, 'kcal')).toBe(81);
   });
 
   test('blanks the calories when the last item is removed', () => {
-    expect(getEatenAmount(setMealItems(AMOUNTS, []), 'kcal')).toBeNull();
+    expect(getEatenAmount(setEatenItems(AMOUNTS, []), 'kcal')).toBeNull();
   });
 });

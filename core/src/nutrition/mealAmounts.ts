@@ -1,7 +1,7 @@
 import type { Nutrients } from '../records/food';
 import { isInRange, MEAL_KCAL_RANGE, NUTRIENT_G_RANGE, type NumberRange } from '../records/limits';
 import { parseDecimal, parseWholeNumber, roundToDecimals } from '../units/decimal';
-import type { EditableItem } from './mealItems';
+import { resizeItem, type EditableItem } from './mealItems';
 import { sumNutrients } from './nutrients';
 
 const NUTRIENT_KEYS = ['kcal', 'proteinG', 'carbsG', 'fatG', 'fiberG'] as const;
@@ -77,21 +77,28 @@ export function setPortionMultiplier(amounts: MealAmounts, portionMultiplier: nu
   return { ...amounts, portionMultiplier, nutrients };
 }
 
+export function getEatenItems({ items, portionMultiplier }: MealAmounts): EditableItem[] {
+  return items.map((item) => resizeItem(item, item.grams * portionMultiplier) ?? item);
+}
+
 function sumItems(items: EditableItem[], key: NutrientKey): number | null {
   return items.length === 0 ? null : sumNutrients(items)[key];
 }
 
-/** Moves each total by the change in `items`, so that a typed correction is kept while it fits. */
-export function setMealItems(amounts: MealAmounts, items: EditableItem[]): MealAmounts {
+/**
+ * `items` are the foods as eaten, so they become a portion of 1. Each total moves by the change in
+ * `items`, so that a typed correction is kept while it fits.
+ */
+export function setEatenItems(amounts: MealAmounts, items: EditableItem[]): MealAmounts {
   const nutrients = mapNutrients((key) => {
     const { perPortion } = amounts.nutrients[key];
     const previousTotal = sumItems(amounts.items, key) ?? 0;
     const correction = perPortion === null ? 0 : roundToDecimals(perPortion - previousTotal, 1);
     const total = sumItems(items, key);
-    const correctedTotal = (total ?? 0) + correction;
+    const correctedTotal = (total ?? 0) + correction * amounts.portionMultiplier;
     return { perPortion: correctedTotal > 0 ? correctedTotal : total };
   });
-  return { ...amounts, nutrients, items };
+  return { portionMultiplier: 1, nutrients, items };
 }
 
 /** Calories are required. Any other nutrient may be blank, which means unknown. */

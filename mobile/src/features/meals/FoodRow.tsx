@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ListRow } from '@/design/components/ListRow';
 import { Quantity } from '@/design/components/Quantity';
 import { Row } from '@/design/components/Row';
@@ -20,7 +19,7 @@ export function FoodRow({ kcal, trailingIcon: Icon, ...rowProps }: FoodRowProps)
     <ListRow
       {...rowProps}
       trailing={
-        <Row style={styles.trailing}>
+        <Row>
           <Quantity variant="bodyStrong" parts={[{ value: formatNumber(kcal), unit: 'kcal' }]} />
           {Icon && <Icon size={20} color={colors.textSecondary} />}
         </Row>
@@ -28,5 +27,3 @@ export function FoodRow({ kcal, trailingIcon: Icon, ...rowProps }: FoodRowProps)
     />
   );
 }
-
-const styles = StyleSheet.create({ trailing: { maxWidth: '40%' } });

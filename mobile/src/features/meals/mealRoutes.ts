@@ -13,6 +13,8 @@ const PREFILL_KEY = 'mealPrefill';
 export interface MealPrefill {
   source: Meal['source'];
   estimate?: Estimate;
+  /** Names a meal that has no `estimate`. */
+  description?: string;
   hasEstimateFailed?: boolean;
   /** A temporary file. */
   photoUri?: string;

@@ -55,7 +55,7 @@ export function FirstSyncScreen(): ReactElement {
                 : 'This happens once on each phone.'
             }
           >
-            <ActivityIndicator aria-label="Loading" color={colors.primary} />
+            <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.primary} />
           </EmptyState>
         )}
       </Card>

@@ -33,7 +33,7 @@ export function AddMealFooter({ flow }: { flow: AddMealFlow }): ReactElement {
       <Button
         label="Enter manually"
         variant="tonal"
-        onPress={() => flow.openReview({ source: 'text' })}
+        onPress={() => flow.openReview({ source: 'text', description: flow.text })}
         style={styles.secondary}
       />
       {mainAction && <Button {...mainAction} style={styles.main} />}

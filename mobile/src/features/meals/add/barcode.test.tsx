@@ -67,6 +67,18 @@ test('a meal entered from Describe does not take an unmatched barcode', async ()
   expect(phone.listPayloads('libraryItem')).toEqual([]);
 });
 
+test('a photo taken before the scan is saved with the meal', async () => {
+  const phone = await openWithProduct();
+  await chooseOption('Photo');
+  await pressButton('Take photo');
+  await chooseOption('Barcode');
+  await scanBarcode(UPC_A);
+
+  await pressButton('Save meal');
+
+  expect(phone.listPayloads('meal')).toMatchObject([{ photoKey: expect.any(String) }]);
+});
+
 test("the library's food wins over the server's", async () => {
   await openWithProduct({ records: [buildLibraryRecord('My crackers', { barcode: GTIN })] });
 

@@ -54,7 +54,9 @@ export function useAddMealFlow(): AddMealFlow {
   });
 
   const openReviewRoute = useOpenReview();
-  const barcodeLookup = useBarcodeLookup(openReviewRoute);
+  const barcodeLookup = useBarcodeLookup((prefill) =>
+    openReviewRoute({ photoUri: draft.photo?.uri, ...prefill }),
+  );
 
   function openReview(prefill: MealPrefill): void {
     // On the other tabs the user has moved on from the scanned package.

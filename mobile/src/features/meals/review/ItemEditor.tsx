@@ -26,19 +26,24 @@ export function ItemEditor({ item, onResize, onSwap, onRemove }: ItemEditorProps
   const { decimalSeparator } = useLocale();
   // Each amount scales the item as it was when opened, so that rounding does not accumulate.
   const [initialItem] = useState(item);
-  const [gramsText, setGramsText] = useState(formatFieldNumber(item.grams, decimalSeparator));
-  const [isInvalid, setIsInvalid] = useState(false);
+  const [typed, setTyped] = useState<{ text: string; grams: number; isInvalid: boolean }>();
+  // A portion change resizes `item` too, which makes the typed text stale.
+  const currentInput = typed?.grams === item.grams ? typed : undefined;
   const stepG = initialItem.grams / 2;
+
+  function formatGrams(grams: number): string {
+    return formatFieldNumber(roundToDecimals(grams, 2), decimalSeparator);
+  }
 
   function changeGramsText(text: string): void {
     const resizedItem = resizeItem(initialItem, parseDecimal(text) ?? 0);
-    setGramsText(text);
-    setIsInvalid(text !== '' && !resizedItem);
-    onResize(resizedItem ?? initialItem);
+    const newItem = resizedItem ?? initialItem;
+    setTyped({ text, grams: newItem.grams, isInvalid: text !== '' && !resizedItem });
+    onResize(newItem);
   }
 
   function changeGrams(grams: number): void {
-    changeGramsText(formatFieldNumber(roundToDecimals(grams, 2), decimalSeparator));
+    changeGramsText(formatGrams(grams));
   }
 
   return (
@@ -53,8 +58,8 @@ export function ItemEditor({ item, onResize, onSwap, onRemove }: ItemEditorProps
           label="Amount"
           unit="g"
           isLabelHidden
-          placeholder={formatFieldNumber(initialItem.grams, decimalSeparator)}
-          value={gramsText}
+          placeholder={formatGrams(initialItem.grams)}
+          value={currentInput?.text ?? formatGrams(item.grams)}
           onChangeText={changeGramsText}
           keyboardType="decimal-pad"
           maxLength={7}
@@ -62,7 +67,9 @@ export function ItemEditor({ item, onResize, onSwap, onRemove }: ItemEditorProps
           style={styles.amountField}
         />
       </Stepper>
-      {isInvalid && <FieldError message="Enter a weight above 0 that fits in one meal." />}
+      {currentInput?.isInvalid && (
+        <FieldError message="Enter a weight above 0 that fits in one meal." />
+      )}
       {item.portions?.length ? (
         <ScrollRow>
           {item.portions.map(({ label, grams }, index) => (

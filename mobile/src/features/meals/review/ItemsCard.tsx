@@ -1,3 +1,4 @@
+import { getEatenItems } from '@weektide/core/nutrition/mealAmounts';
 import type { EditableItem } from '@weektide/core/nutrition/mealItems';
 import { formatItemAmount } from '@weektide/core/nutrition/mealText';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -12,8 +13,9 @@ import { spacing } from '@/design/tokens';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import { FoodRow } from '../FoodRow';
 import { FoodPicker } from '../search/FoodPicker';
+import { addItem, canAddItem, replaceItem } from './draftItems';
 import { ItemEditor } from './ItemEditor';
-import { canAddItem, replaceItem, type MealDraftProps } from './mealDraft';
+import type { MealDraftProps } from './mealDraft';
 
 export function ItemsCard({
   draft,
@@ -23,13 +25,14 @@ export function ItemsCard({
   const formatter = useFormatter();
   const [editorIndex, setEditorIndex] = useState<number | null>(null);
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
-  const { items, portionMultiplier } = draft.amounts;
-  const hint = portionMultiplier === 1 ? 'Tap a food to change it.' : 'Amounts are for 1×.';
+  const items = getEatenItems(draft.amounts);
 
-  function replaceItemAndClose(index: number, item: EditableItem | null): void {
+  function setItemAndClose(index: number, item: EditableItem | null): void {
     setEditorIndex(null);
     setPickerIndex(null);
-    onChange(replaceItem(draft, index, item));
+    onChange(
+      item && index === items.length ? addItem(draft, item) : replaceItem(draft, index, item),
+    );
   }
 
   return (
@@ -37,7 +40,7 @@ export function ItemsCard({
       {items.length > 0 && (
         <CardHeader
           title={isEstimate ? 'What we matched' : 'Foods'}
-          subtitle={isEstimate ? `An estimate. ${hint}` : hint}
+          subtitle={`${isEstimate ? 'An estimate. ' : ''}Tap a food to change it.`}
         />
       )}
       {items.map((item, index) => (
@@ -54,7 +57,7 @@ export function ItemsCard({
               item={item}
               onResize={(resizedItem) => onChange(replaceItem(draft, index, resizedItem))}
               onSwap={() => setPickerIndex(index)}
-              onRemove={() => replaceItemAndClose(index, null)}
+              onRemove={() => setItemAndClose(index, null)}
             />
           )}
         </Fragment>
@@ -70,7 +73,7 @@ export function ItemsCard({
       {pickerIndex !== null && (
         <FoodPicker
           title={pickerIndex < items.length ? 'Swap food' : 'Add a food'}
-          onSelect={(item) => replaceItemAndClose(pickerIndex, item)}
+          onSelect={(item) => setItemAndClose(pickerIndex, item)}
           onClose={() => setPickerIndex(null)}
         />
       )}

@@ -41,8 +41,7 @@ export function ReviewMealScreen(): ReactElement {
   const { id = '' } = useLocalSearchParams();
   const prefill = useMealPrefill();
   const form = useMealForm(String(id), prefill);
-  const { draft, onChange, isExisting, isNameInvalid, invalidNutrients } = form;
-  const hasErrors = isNameInvalid || invalidNutrients.length > 0;
+  const { draft, onChange, isExisting, hasErrors, isNameInvalid, invalidNutrients } = form;
 
   return (
     <Screen
@@ -76,11 +75,7 @@ export function ReviewMealScreen(): ReactElement {
         <MealSlotControl value={draft.slot} onChange={(slot) => onChange({ slot })} />
       </Card>
       <Card>
-        <PortionControl
-          prefill={prefill}
-          amounts={draft.amounts}
-          onChange={(amounts) => onChange({ amounts })}
-        />
+        <PortionControl draft={draft} onChange={onChange} />
         <NutrientFields
           amounts={draft.amounts}
           invalidKeys={invalidNutrients}

@@ -2,16 +2,17 @@ import type { EditableItem } from '@weektide/core/nutrition/mealItems';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/design/components/Banner';
 import { FoodPicker } from '../search/FoodPicker';
-import { canAddItem, replaceItem, type MealDraftProps } from './mealDraft';
+import { addItem, canAddItem } from './draftItems';
+import type { MealDraftProps } from './mealDraft';
 
 /** Names each part of the description that the totals leave out. */
 export function UnmatchedParts({ draft, onChange }: MealDraftProps): ReactElement {
   const [searchedPart, setSearchedPart] = useState<string | null>(null);
 
-  function addItem(item: EditableItem): void {
+  function matchPart(item: EditableItem): void {
     setSearchedPart(null);
     onChange({
-      ...replaceItem(draft, draft.amounts.items.length, item),
+      ...addItem(draft, item),
       unmatchedParts: draft.unmatchedParts.filter((part) => part !== searchedPart),
     });
   }
@@ -33,7 +34,7 @@ export function UnmatchedParts({ draft, onChange }: MealDraftProps): ReactElemen
         <FoodPicker
           title="Add a food"
           initialQuery={searchedPart}
-          onSelect={addItem}
+          onSelect={matchPart}
           onClose={() => setSearchedPart(null)}
         />
       )}

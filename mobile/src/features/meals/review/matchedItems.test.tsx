@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, typeText } from '../../../../test/interactions';
-import { getCaloriesField, openAddMeal } from '../../../../test/meals';
+import { pressButton, setSwitch, typeText } from '../../../../test/interactions';
+import { getCaloriesField, openAddMeal, scanBarcode } from '../../../../test/meals';
 
 const EGGS = { name: 'Egg', grams: 100, kcal: 150, proteinG: 12, carbsG: 1, fatG: 10 };
 const TOAST = { name: 'Toast', grams: 30, kcal: 80, proteinG: 3, carbsG: 15, fatG: 1 };
@@ -96,4 +96,69 @@ test('a food picked for an unmatched part clears its warning', async () => {
 
   expect(screen.queryByText(/couldn't match/)).toBeNull();
   expect(getCaloriesField()).toHaveDisplayValue('500');
+});
+
+test('an open item follows a portion change', async () => {
+  await openEstimate();
+  await pressButton('Egg');
+  await typeText('Amount, g', '200');
+
+  await pressButton('Smaller portion');
+
+  expect(screen.getByLabelText('Amount, g')).toHaveDisplayValue('150');
+});
+
+describe('a packaged food with 60 kcal per 100 g', () => {
+  async function openYogurt(gramsText) {
+    const product = { name: 'Yogurt', kcal: 60, proteinG: 4, carbsG: 5, fatG: 3, basis: '100g' };
+    const phone = await openAddMeal({
+      tab: 'Barcode',
+      handlers: {
+        'GET /food/barcode/00041196133066': () => [200, product],
+        'GET /food/search': () => [200, { foods: [BAGEL] }],
+      },
+    });
+    await scanBarcode('041196133066');
+    await typeText('Amount eaten, g', gramsText);
+    return phone;
+  }
+
+  test('does not multiply an added food by its portion', async () => {
+    await openYogurt('250');
+    await pressButton('Add a food');
+
+    await pickBagel();
+
+    expect(getCaloriesField()).toHaveDisplayValue('420');
+  });
+
+  test('is saved to the library without its barcode once a food is added', async () => {
+    const phone = await openYogurt('250');
+    await pressButton('Add a food');
+    await pickBagel();
+    await setSwitch('Save to library', true);
+
+    await pressButton('Save meal');
+
+    expect(phone.listPayloads('libraryItem').map(({ barcode }) => barcode)).toEqual([undefined]);
+  });
+
+  test('can be corrected in grams after it is saved', async () => {
+    await openYogurt('250');
+    await pressButton('Save meal');
+    await pressButton('Yogurt');
+    await pressButton('Yogurt');
+
+    await typeText('Amount, g', '150');
+
+    expect(getCaloriesField()).toHaveDisplayValue('90');
+  });
+
+  test.each(['0', '25,,5'])('is not saved with the weight "%s"', async (gramsText) => {
+    const phone = await openYogurt(gramsText);
+
+    await pressButton('Save meal');
+
+    expect(phone.listPayloads('meal')).toEqual([]);
+  });
 });

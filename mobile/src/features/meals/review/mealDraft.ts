@@ -1,12 +1,9 @@
+import type { Estimate } from '@weektide/core/api/food';
 import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
-import {
-  createMealAmounts,
-  setMealItems,
-  type MealAmounts,
-} from '@weektide/core/nutrition/mealAmounts';
-import { getNameAfterItemChange, type EditableItem } from '@weektide/core/nutrition/mealItems';
+import { createMealAmounts, type MealAmounts } from '@weektide/core/nutrition/mealAmounts';
 import type { Meal, MealSlot } from '@weektide/core/records/food';
-import { MAX_MEAL_ITEM_COUNT } from '@weektide/core/records/limits';
+import { MAX_NAME_LENGTH } from '@weektide/core/records/limits';
+import { parseDecimal } from '@weektide/core/units/decimal';
 import type { MealPhoto } from '../../photos/PhotoCard';
 import type { DraftProps } from '../../shared/useDraft';
 import type { MealPrefill } from '../mealRoutes';
@@ -16,6 +13,12 @@ export interface MealDraft extends Pick<
   'name' | 'date' | 'slot' | 'source' | 'libraryItemId'
 > {
   amounts: MealAmounts;
+  /** What a portion of 1 is, if the source of the values says so. */
+  basis?: Estimate['basis'] | 'library';
+  /** The weight of a portion of 1 of a packaged food. */
+  portionG?: number;
+  /** "Amount eaten" as typed. Absent while the field shows a calculated weight. */
+  gramsText?: string;
   /** Parts of the description that no item covers yet. */
   unmatchedParts: string[];
   photo: MealPhoto | null;
@@ -35,14 +38,16 @@ export function createNewDraft(
   date: CalendarDate,
   slot: MealSlot,
 ): MealDraft {
-  const { source, estimate, photoUri, barcode, libraryItemId = null } = prefill;
+  const { source, estimate, description = '', photoUri, barcode, libraryItemId = null } = prefill;
   return {
-    name: estimate?.name ?? '',
+    name: estimate?.name ?? description.replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH),
     date,
     slot,
     source,
     libraryItemId,
     amounts: createMealAmounts(estimate ?? {}),
+    basis: libraryItemId ? 'library' : estimate?.basis,
+    portionG: estimate?.basis === '100g' ? 100 : estimate?.servingG,
     unmatchedParts: estimate?.unmatched ?? [],
     photo: photoUri ? { uri: photoUri } : null,
     barcode,
@@ -65,19 +70,6 @@ export function convertMealToDraft(meal: Meal): MealDraft {
   };
 }
 
-export function canAddItem({ amounts }: MealDraft): boolean {
-  return amounts.items.length < MAX_MEAL_ITEM_COUNT;
-}
-
-/** Returns the changed fields. A null `item` removes, and an `index` past the last item appends. */
-export function replaceItem(
-  { name, amounts }: MealDraft,
-  index: number,
-  item: EditableItem | null,
-): Partial<MealDraft> {
-  const items = amounts.items.slice(0, index).concat(item ?? [], amounts.items.slice(index + 1));
-  return {
-    amounts: setMealItems(amounts, items),
-    name: getNameAfterItemChange(name, amounts.items, items),
-  };
+export function isGramsTextInvalid({ gramsText }: MealDraft): boolean {
+  return gramsText ? !parseDecimal(gramsText) : false;
 }

@@ -39,6 +39,15 @@ describe('manual entry', () => {
     ]);
   });
 
+  test('takes the typed description as its name', async () => {
+    await openAddMeal();
+    await typeText('What did you eat?', 'Lentil\nsoup');
+
+    await pressButton('Enter manually');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lentil soup');
+  });
+
   test('reads and writes a decimal comma', async () => {
     await openAddMeal({ locale: { languageTag: 'de-DE', decimalSeparator: ',' } });
     await enterMeal('Soup', '250');

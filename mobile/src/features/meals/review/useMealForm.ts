@@ -14,13 +14,19 @@ import { useDiscardGuard } from '../../shared/useDiscardGuard';
 import { useDraft } from '../../shared/useDraft';
 import { useSaveAndClose } from '../../shared/useSaveChanges';
 import type { MealPrefill } from '../mealRoutes';
-import { convertMealToDraft, createNewDraft, type MealDraft } from './mealDraft';
+import {
+  convertMealToDraft,
+  createNewDraft,
+  isGramsTextInvalid,
+  type MealDraft,
+} from './mealDraft';
 import { useSaveMeal } from './useSaveMeal';
 
 interface MealForm {
   draft: MealDraft;
   onChange: (fields: Partial<MealDraft>) => void;
-  /** Both are reported only after the first attempt to save. */
+  /** Errors are reported only after the first attempt to save. */
+  hasErrors: boolean;
   isNameInvalid: boolean;
   invalidNutrients: NutrientKey[];
   isExisting: boolean;
@@ -53,18 +59,19 @@ export function useMealForm(requestedId: string, prefill: MealPrefill): MealForm
 
   const isExisting = existing !== undefined;
   const name = draft.name.trim();
+  const nutrients = getEatenNutrients(draft.amounts);
+  const isValid = name !== '' && nutrients !== null && !isGramsTextInvalid(draft);
   const replacedRecord = draft.isSavedToLibrary ? findReplacedRecord(library, draft) : undefined;
 
   function submitMeal(): void {
     setHasSubmitted(true);
-    const nutrients = getEatenNutrients(draft.amounts);
-    if (name === '' || !nutrients) return;
-    saveMeal({ id, isExisting, draft, food: { name, ...nutrients }, replacedRecord });
+    if (isValid) saveMeal({ id, isExisting, draft, food: { name, ...nutrients }, replacedRecord });
   }
 
   return {
     draft,
     onChange,
+    hasErrors: hasSubmitted && !isValid,
     isNameInvalid: hasSubmitted && name === '',
     invalidNutrients: hasSubmitted ? listInvalidNutrients(draft.amounts) : [],
     isExisting,

@@ -11,6 +11,7 @@ import { useSession } from '@/services/session/sessionContext';
 import type { MealPhoto } from '../../photos/PhotoCard';
 import { useLoggingGate } from '../../shared/loggingGate';
 import { useSaveChanges } from '../../shared/useSaveChanges';
+import { itemizeAmounts } from './draftItems';
 import type { MealDraft } from './mealDraft';
 
 interface MealSubmission {
@@ -63,6 +64,7 @@ export function useSaveMeal(): (submission: MealSubmission) => void {
   return (submission) => {
     if (!checkIsCurrentRoute() || !checkCanLog()) return;
     const { id, draft, food } = submission;
+    const { portionMultiplier, items } = itemizeAmounts(draft);
     const libraryChanges = draft.isSavedToLibrary ? [buildLibraryChange(submission)] : [];
     const meal: Meal = {
       ...food,
@@ -71,8 +73,8 @@ export function useSaveMeal(): (submission: MealSubmission) => void {
       source: draft.source,
       photoKey: draft.photo && storePhoto(draft.photo),
       libraryItemId: libraryChanges[0]?.id ?? draft.libraryItemId,
-      portionMultiplier: draft.amounts.portionMultiplier,
-      items: draft.amounts.items.map((item) => ({ ...item, portions: undefined })),
+      portionMultiplier,
+      items: items.map((item) => ({ ...item, portions: undefined })),
     };
     const changes: RecordChange[] = [...libraryChanges, { type: 'meal', id, payload: meal }];
     if (saveChanges(changes, getSavedMessage(meal, submission)))

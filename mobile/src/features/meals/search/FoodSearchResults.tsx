@@ -36,7 +36,8 @@ export function FoodSearchResults({
     const action = { label: 'Search again', onPress: () => void refetch() };
     return <Banner tone="warning" message={getRequestErrorMessage(error)} action={action} />;
   }
-  if (!foods) return <ActivityIndicator aria-label="Searching" color={colors.primary} />;
+  if (!foods)
+    return <ActivityIndicator accessible accessibilityLabel="Searching" color={colors.primary} />;
   if (foods.length === 0) return emptyState;
   return (
     <Card>
