@@ -10,22 +10,10 @@ import {
   chooseOption,
   pickValue,
   pressButton,
-  runAndSettle,
   setSwitch,
   typeText,
 } from '../../../test/interactions';
-import { createPhoneWithStubServer, launchApp } from '../../../test/renderApp';
-
-async function startOnboarding(locale = {}) {
-  const phone = createPhoneWithStubServer({ locale, account: { entitlement: 'none' } });
-  await launchApp(phone);
-  await typeText('Email', 'user@example.com');
-  await pressButton('Send code');
-  await typeText('Code', '123456');
-  await screen.findByText('Your medicine');
-  await runAndSettle();
-  return phone;
-}
+import { startOnboarding } from '../../../test/onboardingFlows';
 
 test('acceptance 1: the plan of a woman of 40, 165 cm and 90 kg has 108 g protein and 3,150 ml water', async () => {
   await startOnboarding();

@@ -1,16 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { answerOnboarding } from '../../../test/flows';
 import {
   chooseOption,
   pickValue,
   pressButton,
   runAndSettle,
   setSwitch,
-  typeText,
 } from '../../../test/interactions';
 import { openMedicationTab } from '../../../test/medicationFlows';
-import { createPhoneWithStubServer, launchApp, restartApp } from '../../../test/renderApp';
+import { completeOnboarding } from '../../../test/onboardingFlows';
+import { restartApp } from '../../../test/renderApp';
 
 const listTriggers = (phone) => phone.services.notifications.pending.map(({ trigger }) => trigger);
 
@@ -122,20 +121,8 @@ describe('after permission is denied', () => {
 });
 
 describe('the offer after onboarding', () => {
-  async function finishOnboarding() {
-    const phone = createPhoneWithStubServer();
-    await launchApp(phone);
-    await typeText('Email', 'user@example.com');
-    await pressButton('Send code');
-    await typeText('Code', '123456');
-    await screen.findByText('Your medicine');
-    await answerOnboarding();
-    await pressButton('Save my plan');
-    return phone;
-  }
-
   test('schedules the dose reminder when accepted', async () => {
-    const phone = await finishOnboarding();
+    const phone = await completeOnboarding();
 
     await pressButton('Remind me');
 
@@ -143,7 +130,7 @@ describe('the offer after onboarding', () => {
   });
 
   test('does not return once dismissed', async () => {
-    const phone = await finishOnboarding();
+    const phone = await completeOnboarding();
 
     await pressButton('Dismiss: Want a dose reminder?');
     await restartApp(phone);
