@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { buildDose, buildPlan } from '../../test/builders';
-import { getNextDoseDate, isDoseDue, isDoseMissed, isDueDate } from './nextDose';
+import {
+  getNextDoseDate,
+  isDoseDue,
+  isDoseMissed,
+  isDueDate,
+  shouldClearChosenDate,
+} from './nextDose';
 
 const WEEKLY_PLAN = buildPlan();
 const MOVED_SCHEDULE = {
@@ -58,6 +64,23 @@ test('a dose on the chosen date counts even if it was taken before the choice', 
 
   expect(getNextDoseDate(dose, WEEKLY_PLAN, schedule)).toBe('2027-01-12');
 });
+
+test.each([
+  ['2027-01-04', '2026-12-28', true],
+  ['2027-01-04', undefined, true],
+  ['2027-01-03', '2026-12-28', false],
+  ['2027-01-04', '2027-01-04', false],
+])(
+  'a dose backdated to %s, with a last dose on %s, clears a chosen 10 January: %s',
+  (date, lastDate, expected) => {
+    const schedule = { ...MOVED_SCHEDULE, nextDoseDate: '2027-01-10' };
+    const lastDose = lastDate && buildDose({ date: lastDate });
+
+    expect(shouldClearChosenDate(buildDose({ date }), lastDose, WEEKLY_PLAN, schedule)).toBe(
+      expected,
+    );
+  },
+);
 
 test.each([
   ['2027-01-07', false, false],

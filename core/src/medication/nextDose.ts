@@ -31,6 +31,22 @@ export function getNextDoseDate(
   return lastDose ? addCalendarDays(lastDose.date, plan.intervalDays) : null;
 }
 
+/**
+ * Returns whether the backdated `dose` becomes the latest, less than one interval before the chosen
+ * date of `schedule`. That date was chosen without `dose`, so it would make the next one due early.
+ */
+export function shouldClearChosenDate(
+  dose: Dose,
+  lastDose: Dose | undefined,
+  plan: MedicationPlan,
+  schedule: DoseSchedule | undefined,
+): boolean {
+  const chosenDate = schedule && getChosenDate(schedule, plan, dose);
+  const isLatest = !lastDose || dose.date > lastDose.date;
+  if (!chosenDate || !isLatest || !hasSameDrugAndForm(dose, plan)) return false;
+  return countDaysBetween(dose.date, chosenDate) < plan.intervalDays;
+}
+
 export function isDoseDue(nextDoseDate: CalendarDate | null, today: CalendarDate): boolean {
   return nextDoseDate !== null && nextDoseDate <= today;
 }

@@ -74,7 +74,7 @@ export function DoseScreen(): ReactElement {
       }
       footer={<Button label="Save dose" onPress={form.saveDose} />}
     >
-      {!isExisting && isDoseMissed(nextDoseDate, today) && (
+      {!isExisting && isDoseMissed(nextDoseDate, draft.date) && (
         <Banner message="Missed-dose rules differ by medicine, so check the leaflet or ask your prescriber." />
       )}
       <MedicineCard {...form} onChooseMedicine={() => setIsChoosingMedicine(true)}>

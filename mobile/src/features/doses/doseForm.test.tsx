@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildScheduleChange } from '@weektide/core/medication/planChanges';
 import { buildDose } from '@weektide/core/test/builders';
 import {
   answerConfirmation,
@@ -84,6 +85,27 @@ describe('a new dose', () => {
 
     expect(message).toBe('Your next dose is due on Friday, January 8.');
     expect(phone.listPayloads('dose')).toMatchObject([{ date: '2027-01-07' }]);
+  });
+
+  test("yesterday's dose, logged after moving the next one to today, leaves none due today", async () => {
+    const phone = await openNewDose({
+      now: '2027-01-10T15:00:00Z',
+      records: [buildScheduleChange('2027-01-10', new Date('2027-01-10T14:00:00Z'))],
+    });
+    await pickValue('Date', '2027-01-09');
+
+    await pressButton('Save dose');
+    await answerConfirmation(phone, true);
+
+    expect(screen.getByRole('heading', { name: 'Due in 6 days' })).toBeOnTheScreen();
+  });
+
+  test('a dose taken on time and logged 5 days later has no missed-dose note', async () => {
+    await openNewDose({ now: '2027-01-13T15:00:00Z' });
+
+    await pickValue('Date', '2027-01-08');
+
+    expect(screen.queryByText(/^Missed-dose rules/)).toBeNull();
   });
 
   test('syringe units typed as mg are questioned', async () => {

@@ -5,6 +5,7 @@ import {
   getRegimenWarnings,
   type DoseWarning,
 } from '@weektide/core/medication/doseWarnings';
+import { shouldClearChosenDate } from '@weektide/core/medication/nextDose';
 import {
   buildOnboardingDoseRemoval,
   buildPlanChanges,
@@ -43,7 +44,7 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
   const { records } = useSession().database;
   const { timeZone } = useLocale();
   const formatter = useFormatter();
-  const { plan, plans, recentEntries, nextDoseDate } = useDosing();
+  const { plan, plans, recentEntries, lastDose, nextDoseDate } = useDosing();
   const confirmWarnings = useConfirmDoseWarnings();
   const saveAndClose = useSaveAndClose();
   const { id, existing, draft, edits, dose, onChange } = useDoseDraft(existingId, initialDate);
@@ -76,6 +77,13 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
     return buildPlanChanges({ ...draft.regimen, doseMg }, date, plan, entries);
   }
 
+  function listScheduleChanges(newDose: Dose): RecordChange[] {
+    const schedule = records.getById('doseSchedule', 'doseSchedule');
+    return shouldClearChosenDate(newDose, lastDose, plan, schedule)
+      ? [{ type: 'doseSchedule', id: 'doseSchedule', payload: null }]
+      : [];
+  }
+
   function saveDose(): void {
     if (!dose) return setErrors({ doseText: DOSE_AMOUNT_ERROR });
     if (new Date(dose.takenAt) > getNow()) {
@@ -85,6 +93,7 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
     const changes: RecordChange[] = [
       ...onboardingChanges,
       ...(isPlanChanging ? listPlanChanges(dose) : []),
+      ...listScheduleChanges(dose),
       { type: 'dose', id, payload: dose },
     ];
     const warnings = listWarnings(dose);

@@ -1,4 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '@weektide/core/calendar/calendarDate';
+import { getNextDoseDate } from '@weektide/core/medication/nextDose';
 import { buildScheduleChange } from '@weektide/core/medication/planChanges';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Pause from 'lucide-react-native/icons/pause';
@@ -28,6 +29,7 @@ export function ScheduleScreen(): ReactElement {
   const today = useToday();
   const dosing = useDosing();
   const saveChanges = useSaveChanges();
+  const regularDueDate = getNextDoseDate(dosing.lastDose, dosing.plan, undefined);
 
   function setNextDoseDate(date: CalendarDate): void {
     saveChanges([buildScheduleChange(date, getNow())], `Next dose: ${formatDate(date, 'long')}`);
@@ -45,7 +47,7 @@ export function ScheduleScreen(): ReactElement {
       <Card>
         <DatePickerRow
           {...getDateRowContent(dosing)}
-          initialDate={dosing.nextDoseDate ?? today}
+          initialDate={dosing.nextDoseDate ?? regularDueDate ?? today}
           minDate={dosing.lastDose?.date === today ? addCalendarDays(today, 1) : today}
           onPick={setNextDoseDate}
         />

@@ -63,6 +63,16 @@ describe('the countdown', () => {
     expect(screen.queryByRole('button', { name: 'Log dose' })).toBeNull();
   });
 
+  test('offers to resume one interval after a recent dose, not today', async () => {
+    await openMedicationTab({ now: '2027-01-02T15:00:00Z' });
+    await pressButton(/Next dose/);
+    await pressButton(/^Pause doses/);
+
+    await pressButton(/^Resume doses/);
+
+    expect(screen.UNSAFE_getByType('DateTimePicker').props.value).toBe('2027-01-08');
+  });
+
   test('resumes from the chosen date, not as weeks late', async () => {
     const payload = { isPaused: true, nextDoseDate: null };
     const records = [{ type: 'doseSchedule', id: 'doseSchedule', payload }];
