@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildDose } from '../../test/builders';
+import { buildDose, buildPlan } from '../../test/builders';
 import { getLastCoveredDate, getRemainingSupply, getSupplyWarnings } from './supply';
 
 const TODAY = '2027-01-08';
@@ -12,7 +12,7 @@ test.each([
   const supply = { doseCount: 2, countedAt: '2027-01-05T15:00:00Z', discardDate: null };
   const doses = times.map((takenAt) => buildDose({ takenAt }));
 
-  expect(getRemainingSupply(supply, doses).doseCount).toBe(expected);
+  expect(getRemainingSupply(supply, doses, 'America/New_York').doseCount).toBe(expected);
 });
 
 test.each([
@@ -28,11 +28,24 @@ test.each([
 ])(
   '%d doses every %d days, discard date %s, warns of %j',
   (doseCount, intervalDays, discardDate, expected) => {
-    const warnings = getSupplyWarnings({ doseCount, discardDate }, intervalDays, TODAY);
+    const supply = { doseCount, countedDate: TODAY, discardDate };
+
+    const warnings = getSupplyWarnings(supply, buildPlan({ intervalDays }), TODAY);
 
     expect(warnings.map(({ kind }) => kind)).toEqual(expected);
   },
 );
+
+test.each([
+  ['2027-01-05', [{ kind: 'planChanged' }]],
+  ['2027-01-06', []],
+])('a count of %s, with a plan from 6 January, warns of %j', (countedDate, expected) => {
+  const supply = { doseCount: 4, countedDate, discardDate: null };
+
+  expect(getSupplyWarnings(supply, buildPlan({ activeFrom: '2027-01-06' }), TODAY)).toEqual(
+    expected,
+  );
+});
 
 test.each([
   ['2027-01-10', '2027-01-24'],

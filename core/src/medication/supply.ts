@@ -1,5 +1,6 @@
 import { addCalendarDays, countDaysBetween, type CalendarDate } from '../calendar/calendarDate';
-import type { Dose, IntervalDays, Supply } from '../records/medication';
+import { getCalendarDate } from '../calendar/timeZone';
+import type { Dose, IntervalDays, MedicationPlan, Supply } from '../records/medication';
 
 /** A supply that lasts fewer days than this is low. */
 const LOW_SUPPLY_DAY_COUNT = 14;
@@ -8,30 +9,42 @@ const DISCARD_NOTICE_DAY_COUNT = 7;
 
 export interface RemainingSupply {
   doseCount: number;
+  countedDate: CalendarDate;
   discardDate: CalendarDate | null;
 }
 
 export type SupplyWarning =
+  | { kind: 'planChanged' }
   | { kind: 'low'; doseCount: number }
   | { kind: 'discardNear' | 'discardPassed'; discardDate: CalendarDate };
 
 /** A dose taken before the count was already gone, even if it was logged later. */
-export function getRemainingSupply(supply: Supply, doses: Dose[]): RemainingSupply {
+export function getRemainingSupply(
+  supply: Supply,
+  doses: Dose[],
+  timeZone: string,
+): RemainingSupply {
   const countedAtMs = Date.parse(supply.countedAt);
   const usedCount = doses.filter(({ takenAt }) => Date.parse(takenAt) > countedAtMs).length;
-  return { doseCount: Math.max(0, supply.doseCount - usedCount), discardDate: supply.discardDate };
+  return {
+    doseCount: Math.max(0, supply.doseCount - usedCount),
+    countedDate: getCalendarDate(supply.countedAt, timeZone),
+    discardDate: supply.discardDate,
+  };
 }
 
 export function getSupplyWarnings(
-  { doseCount, discardDate }: RemainingSupply,
-  intervalDays: IntervalDays,
+  { doseCount, countedDate, discardDate }: RemainingSupply,
+  { intervalDays, activeFrom }: MedicationPlan,
   today: CalendarDate,
 ): SupplyWarning[] {
   const warnings: SupplyWarning[] = [];
   if (doseCount * intervalDays < LOW_SUPPLY_DAY_COUNT) warnings.push({ kind: 'low', doseCount });
-  if (doseCount === 0 || discardDate === null) return warnings;
+  if (doseCount === 0) return warnings;
 
-  if (countDaysBetween(today, discardDate) <= DISCARD_NOTICE_DAY_COUNT) {
+  // The count is of doses of the previous amount.
+  if (countedDate < activeFrom) warnings.push({ kind: 'planChanged' });
+  if (discardDate && countDaysBetween(today, discardDate) <= DISCARD_NOTICE_DAY_COUNT) {
     warnings.push({ kind: discardDate < today ? 'discardPassed' : 'discardNear', discardDate });
   }
   return warnings;

@@ -99,7 +99,7 @@ export function DoseCard(): ReactElement {
       </Row>
       {isLoggedToday && <LoggedDoseRow entry={lastEntry} />}
       {(!isLoggedToday || dosing.isPaused) && <DoseButtons dosing={dosing} />}
-      {!isExpired && !dosing.isPaused && <SupplyBanner intervalDays={dosing.plan.intervalDays} />}
+      {!isExpired && !dosing.isPaused && <SupplyBanner plan={dosing.plan} />}
     </Card>
   );
 }

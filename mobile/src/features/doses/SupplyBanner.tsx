@@ -1,7 +1,7 @@
 import type { Formatter } from '@weektide/core/format/formatter';
 import { formatCount } from '@weektide/core/format/phrases';
 import { getSupplyWarnings, type SupplyWarning } from '@weektide/core/medication/supply';
-import type { IntervalDays } from '@weektide/core/records/medication';
+import type { MedicationPlan } from '@weektide/core/records/medication';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
@@ -15,6 +15,8 @@ function describeWarning(warning: SupplyWarning, { formatDate }: Formatter): str
       return warning.doseCount === 0
         ? 'You have no doses left.'
         : `You have ${formatCount(warning.doseCount, 'dose')} left.`;
+    case 'planChanged':
+      return 'Your dose has changed since you counted your supply.';
     case 'discardNear':
       return `Your discard date is ${formatDate(warning.discardDate, 'long')}.`;
     case 'discardPassed':
@@ -22,15 +24,11 @@ function describeWarning(warning: SupplyWarning, { formatDate }: Formatter): str
   }
 }
 
-export function SupplyBanner({
-  intervalDays,
-}: {
-  intervalDays: IntervalDays;
-}): ReactElement | null {
+export function SupplyBanner({ plan }: { plan: MedicationPlan }): ReactElement | null {
   const today = useToday();
   const formatter = useFormatter();
   const supply = useRemainingSupply();
-  const warnings = supply ? getSupplyWarnings(supply, intervalDays, today) : [];
+  const warnings = supply ? getSupplyWarnings(supply, plan, today) : [];
   if (warnings.length === 0) return null;
   return (
     <Banner

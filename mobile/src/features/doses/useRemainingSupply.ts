@@ -2,12 +2,13 @@ import { addCalendarDays, type CalendarDate } from '@weektide/core/calendar/cale
 import { getRemainingSupply, type RemainingSupply } from '@weektide/core/medication/supply';
 import { useCallback } from 'react';
 import type { RecordReader } from '@/db/recordReader';
-import { useToday } from '@/services/calendar/calendarContext';
+import { useLocale, useToday } from '@/services/calendar/calendarContext';
 import { useRecordQuery } from '@/services/records/useRecords';
 
 function readRemainingSupply(
   records: RecordReader,
   today: CalendarDate,
+  timeZone: string,
 ): RemainingSupply | undefined {
   const supply = records.getById('supply', 'supply');
   if (!supply) return undefined;
@@ -17,14 +18,15 @@ function readRemainingSupply(
     to: addCalendarDays(today, 1),
   };
   const doses = records.listInRange('dose', range).map(({ payload }) => payload);
-  return getRemainingSupply(supply, doses);
+  return getRemainingSupply(supply, doses, timeZone);
 }
 
 /** Returns undefined if the user does not track their supply. */
 export function useRemainingSupply(): RemainingSupply | undefined {
   const today = useToday();
+  const { timeZone } = useLocale();
   return useRecordQuery(
     ['supply', 'dose'],
-    useCallback((records) => readRemainingSupply(records, today), [today]),
+    useCallback((records) => readRemainingSupply(records, today, timeZone), [today, timeZone]),
   );
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton, typeText } from '../../../test/interactions';
+import { chooseOption, openTab, pressButton, typeText } from '../../../test/interactions';
 import { openMedicationTab, pickRowDate } from '../../../test/medicationFlows';
 import { renderApp } from '../../../test/renderApp';
 
@@ -49,6 +49,19 @@ test('the dose card warns of a near discard date', async () => {
   await openTab('Today');
 
   expect(screen.getByText('Your discard date is Tuesday, January 12.')).toBeOnTheScreen();
+});
+
+test('the dose card asks for a new count after a change of dose', async () => {
+  await openMedicationTab({ records: [TWO_DOSES] });
+  await pressButton('Change dose or medicine');
+  await chooseOption('1.7 mg');
+
+  await pressButton('Save plan');
+  await openTab('Today');
+
+  expect(
+    screen.getByText('Your dose has changed since you counted your supply.'),
+  ).toBeOnTheScreen();
 });
 
 test('tracking can be stopped', async () => {
