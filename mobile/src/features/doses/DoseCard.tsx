@@ -1,5 +1,6 @@
 import { isEntitled } from '@weektide/core/account/entitlement';
-import { isDoseDue } from '@weektide/core/medication/nextDose';
+import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
+import { isDoseDue, isDoseMissed } from '@weektide/core/medication/nextDose';
 import { getSuggestedSite, SITE_NAMES } from '@weektide/core/medication/sites';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -16,6 +17,7 @@ import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useDosing, type Dosing } from '@/services/records/useDosing';
 import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
 import { getCountdownText } from './countdownText';
+import { openSchedule } from './doseRoutes';
 import { formatMedication } from './doseText';
 import { LoggedDoseRow } from './LoggedDoseRow';
 import { SupplyBanner } from './SupplyBanner';
@@ -61,7 +63,7 @@ function DoseButtons({ dosing: { nextDoseDate, isPaused } }: { dosing: Dosing })
       <Button
         label={isPaused ? 'Resume' : 'Choose a date'}
         variant="tonal"
-        onPress={() => router.navigate('/medication/schedule')}
+        onPress={openSchedule}
       />
     );
   }
@@ -84,12 +86,12 @@ function DoseButtons({ dosing: { nextDoseDate, isPaused } }: { dosing: Dosing })
   );
 }
 
-export function DoseCard(): ReactElement {
+/** The countdown is always from today. `date` selects the logged dose that the card shows. */
+export function DoseCard({ date }: { date: CalendarDate }): ReactElement {
   const today = useToday();
   const dosing = useDosing();
   const isExpired = useEntitlement() === 'expired';
-  const [lastEntry] = dosing.recentEntries;
-  const isLoggedToday = lastEntry?.dose.date === today;
+  const isShowingTodaysDose = date === today && dosing.lastDose?.date === today;
 
   return (
     <Card>
@@ -97,8 +99,11 @@ export function DoseCard(): ReactElement {
         <IconTile icon={DOSE_FORM_ICONS[dosing.plan.form]} />
         {isExpired ? <LastLoggedDose dosing={dosing} /> : <DoseCountdown dosing={dosing} />}
       </Row>
-      {isLoggedToday && <LoggedDoseRow entry={lastEntry} />}
-      {(!isLoggedToday || dosing.isPaused) && <DoseButtons dosing={dosing} />}
+      <LoggedDoseRow date={date} plans={dosing.plans} />
+      {(!isShowingTodaysDose || dosing.isPaused) && <DoseButtons dosing={dosing} />}
+      {!isExpired && isDoseMissed(dosing.nextDoseDate, today) && (
+        <Button label="Skip or move this dose" variant="text" isCompact onPress={openSchedule} />
+      )}
       {!isExpired && !dosing.isPaused && <SupplyBanner plan={dosing.plan} />}
     </Card>
   );

@@ -1,4 +1,6 @@
-import type { DoseEntry } from '@weektide/core/medication/doseEntries';
+import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
+import { listDoseEntries } from '@weektide/core/medication/doseEntries';
+import type { MedicationPlan } from '@weektide/core/records/medication';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -8,19 +10,32 @@ import { Divider } from '@/design/components/Divider';
 import { ListRow } from '@/design/components/ListRow';
 import { useTheme } from '@/design/theme';
 import { MIN_TOUCH_SIZE } from '@/design/tokens';
-import { useFormatter } from '@/services/calendar/calendarContext';
+import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarContext';
+import { useRecordsOnDate } from '@/services/records/useRecords';
 import { openDose } from './doseRoutes';
 import { formatAmountAndSite, formatDoseTime } from './doseText';
 
-/** Shows that today's dose is logged, and opens it. */
-export function LoggedDoseRow({ entry }: { entry: DoseEntry }): ReactElement {
+interface LoggedDoseRowProps {
+  date: CalendarDate;
+  plans: MedicationPlan[];
+}
+
+/** Shows the latest dose taken on `date`, if there is one, and opens it. */
+export function LoggedDoseRow({ date, plans }: LoggedDoseRowProps): ReactElement | null {
   const { colors } = useTheme();
   const formatter = useFormatter();
+  const { timeZone } = useLocale();
+  const today = useToday();
+  const records = useRecordsOnDate('dose', date);
+  const entry = listDoseEntries(records, plans, timeZone).find(({ dose }) => dose.date === date);
+  if (!entry) return null;
+
+  const dateText = date === today ? 'today' : formatter.formatDate(date, 'short');
   return (
     <>
       <Divider />
       <ListRow
-        title={`Taken today, ${formatDoseTime(entry.dose, formatter)}`}
+        title={`Taken ${dateText}, ${formatDoseTime(entry.dose, formatter)}`}
         subtitle={formatAmountAndSite(entry.dose, formatter)}
         leading={
           <View style={styles.check}>
@@ -32,7 +47,7 @@ export function LoggedDoseRow({ entry }: { entry: DoseEntry }): ReactElement {
       {entry.sameDateCount > 1 && (
         <Banner
           tone="warning"
-          message={`${entry.sameDateCount} doses are logged for today.`}
+          message={`${entry.sameDateCount} doses are logged for ${dateText}.`}
           action={{ label: 'Review doses', onPress: () => router.navigate('/medication/history') }}
         />
       )}

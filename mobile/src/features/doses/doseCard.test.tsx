@@ -7,6 +7,7 @@ import {
   pressButton,
   runAndSettle,
 } from '../../../test/interactions';
+import { pickRowDate } from '../../../test/medicationFlows';
 import { renderApp } from '../../../test/renderApp';
 
 const TABLET_PLAN = { productId: 'rybelsus', form: 'tablet', doseMg: 7, intervalDays: 1 };
@@ -41,6 +42,16 @@ test('the card leads to the dose that was logged today', async () => {
   await pressButton(/^Taken today, 10:00\sAM/);
 
   expect(screen.getByRole('heading', { name: 'Edit dose' })).toBeOnTheScreen();
+});
+
+test('a past day shows the dose that was taken on it', async () => {
+  await renderApp({
+    records: [{ type: 'dose', payload: buildDose({ takenAt: '2027-01-05T14:30:00Z' }) }],
+  });
+
+  await chooseOption(/Tuesday, January 5/);
+
+  expect(screen.getByRole('button', { name: /^Taken Jan 5, 9:30\sAM/ })).toBeOnTheScreen();
 });
 
 test('Undo makes the dose due again', async () => {
@@ -84,6 +95,16 @@ test('a dose 4 days late opens the form, with the missed-dose note', async () =>
 
   expect(screen.getByText(/^Missed-dose rules differ by medicine/)).toBeOnTheScreen();
   expect(phone.listPayloads('dose')).toEqual([]);
+});
+
+test('a missed dose can be skipped from the card', async () => {
+  await renderApp({ now: '2027-01-13T15:00:00Z' });
+
+  await pressButton('Skip or move this dose');
+  await pickRowDate('Move next dose', '2027-01-15');
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Due in 2 days' })).toBeOnTheScreen();
 });
 
 test('the countdown advances when the app stays open overnight', async () => {

@@ -8,3 +8,7 @@ export function openDose(id: string): void {
 export function openDoseFormForToday(): void {
   router.navigate('/log/dose?date=today');
 }
+
+export function openSchedule(): void {
+  router.navigate('/medication/schedule');
+}

@@ -1,5 +1,4 @@
 import { isDoseDue } from '@weektide/core/medication/nextDose';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Touchable } from '@/design/components/Touchable';
 import { useTheme } from '@/design/theme';
 import { useToday } from '@/services/calendar/calendarContext';
 import type { Dosing } from '@/services/records/useDosing';
+import { openSchedule } from '../doses/doseRoutes';
 import { useLogDueDose } from '../doses/useLogDueDose';
 import { NextDoseSummary } from './NextDoseSummary';
 
@@ -21,7 +21,7 @@ export function NextDoseCard({ dosing }: { dosing: Dosing }): ReactElement {
       <Touchable
         role="button"
         accessibilityHint="Move or pause your next dose"
-        onPress={() => router.navigate('/medication/schedule')}
+        onPress={openSchedule}
         style={styles.link}
       >
         <View style={styles.summary}>

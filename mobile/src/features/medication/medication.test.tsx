@@ -43,7 +43,7 @@ describe('the countdown', () => {
 
   test('follows a moved dose', async () => {
     await openMedicationTab();
-    await pressButton(/Next dose/);
+    await pressButton(/^Dose schedule/);
 
     await pickRowDate('Move next dose', '2027-01-11');
     await pressButton('Back');

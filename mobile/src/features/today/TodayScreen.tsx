@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { HeroScreen } from '@/design/components/HeroScreen';
-import { useSelectedDate } from '@/services/calendar/calendarContext';
+import { useSelectedDate, useToday } from '@/services/calendar/calendarContext';
 import { AccessBanner } from '../billing/AccessBanner';
 import { DoseCard } from '../doses/DoseCard';
 import { MealsCard } from '../meals/MealsCard';
@@ -14,10 +14,12 @@ import { TodayHero } from './TodayHero';
 
 export function TodayScreen(): ReactElement {
   const date = useSelectedDate();
+  const today = useToday();
   return (
-    <HeroScreen isTab hero={<TodayHero date={date} />}>
+    // The key resets the scroll position, so that each day opens on the dose card.
+    <HeroScreen key={today} isTab hero={<TodayHero date={date} />}>
       <AccessBanner />
-      <DoseCard />
+      <DoseCard date={date} />
       <DoseReminderOffer />
       <NutritionCard date={date} />
       <WaterCard date={date} />

@@ -16,12 +16,13 @@ const SWIPE_DISTANCE = 24;
 function useDoseMarkers(week: DateRange): (date: CalendarDate) => DoseMarker | null {
   const today = useToday();
   const isExpired = useEntitlement() === 'expired';
-  const doses = useRecordsInRange('dose', week);
-  const { plan, lastDose, nextDoseDate } = useDosing();
+  const loggedDoses = useRecordsInRange('dose', week).map(({ payload }) => payload);
+  const { plan, recentDoses, nextDoseDate } = useDosing();
+  // `recentDoses` adds the onboarding dose, which has no record.
+  const doses = [...loggedDoses, ...recentDoses];
 
   return (date) => {
-    if (lastDose?.date === date || doses.some(({ payload }) => payload.date === date))
-      return 'taken';
+    if (doses.some((dose) => dose.date === date)) return 'taken';
     if (nextDoseDate === null || isExpired) return null;
     // While a dose is late, the due dates after it are unknown.
     const isDue =

@@ -35,6 +35,15 @@ test("the week strip gives each day's calories and marks the due dose", async ()
   ).toBeOnTheScreen();
 });
 
+test('the onboarding dose stays marked after a later dose', async () => {
+  await renderApp();
+  await pressButton('Log dose');
+
+  await pressButton('Previous week');
+
+  expect(screen.getByLabelText(/^Friday, January 1, .* dose taken$/)).toBeOnTheScreen();
+});
+
 test('a future day cannot be chosen', async () => {
   await renderApp();
 
