@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { addCalendarDays } from '@weektide/core/calendar/calendarDate';
 import { getCalendarDate } from '@weektide/core/calendar/timeZone';
 import { buildDose, buildPlan, buildProfile, buildTargets } from '@weektide/core/test/builders';
@@ -83,4 +84,16 @@ test('Reminders', async ({ page, openAccount }) => {
   for (const name of ['Dose', 'Weigh-in', 'Water'])
     await page.getByRole('switch', { name }).click();
   await captureScreen(page, 'reminders');
+});
+
+test('a weekday target is 44 pt wide on a 320 pt screen', async ({ page, openAccount }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openAccount({ weekCount: 4 });
+  await openTab(page, 'Medication');
+  await pressButton(page, /^Reminders/);
+
+  await page.getByRole('switch', { name: 'Weigh-in' }).click();
+
+  const { width } = await page.getByRole('checkbox', { name: 'Weigh-in on Monday' }).boundingBox();
+  expect(width).toBeGreaterThanOrEqual(44);
 });

@@ -57,7 +57,7 @@ export function TargetsCard({ title, calculation, units }: TargetsCardProps): Re
         <Caption>{`The formula gave fewer calories than our minimum of ${formatNumber(targets.kcal)}, so the minimum applies.`}</Caption>
       )}
       {isWeightCapApplied && (
-        <Caption>{`Protein and water count your weight only up to ${formatWeight(WEIGHT_CAP_KG, units.weightUnit)}.`}</Caption>
+        <Caption>{`Above ${formatWeight(WEIGHT_CAP_KG, units.weightUnit)}, the protein and water targets stop rising with weight.`}</Caption>
       )}
     </Card>
   );

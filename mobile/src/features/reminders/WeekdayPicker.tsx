@@ -1,11 +1,14 @@
 import { getWeekday, getWeekRange, listDates } from '@weektide/core/calendar/calendarDate';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Touchable } from '@/design/components/Touchable';
 import { useTheme } from '@/design/theme';
-import { FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '@/design/tokens';
+import { FIXED_LAYOUT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '@/design/tokens';
 import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarContext';
+
+/** Seven targets, and on each side the screen's padding and what `styles.week` leaves of the card's. */
+const MIN_ONE_ROW_SCREEN_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * (spacing.lg + spacing.sm);
 
 interface WeekdayPickerProps {
   /** Names the reminder for screen readers. */
@@ -20,6 +23,7 @@ export function WeekdayPicker({ title, weekdays, onChange }: WeekdayPickerProps)
   const { formatDate } = useFormatter();
   const { firstWeekday } = useLocale();
   const today = useToday();
+  const isOneRow = useWindowDimensions().width >= MIN_ONE_ROW_SCREEN_WIDTH;
   const days = useMemo(
     () =>
       listDates(getWeekRange(today, firstWeekday)).map((date) => ({
@@ -36,7 +40,7 @@ export function WeekdayPicker({ title, weekdays, onChange }: WeekdayPickerProps)
   }
 
   return (
-    <View style={styles.week}>
+    <View style={[styles.week, !isOneRow && styles.twoRowWeek]}>
       {days.map(({ weekday, name, initial }) => {
         const isSelected = weekdays.includes(weekday);
         return (
@@ -46,7 +50,7 @@ export function WeekdayPicker({ title, weekdays, onChange }: WeekdayPickerProps)
             aria-label={`${title} on ${name}`}
             aria-checked={isSelected}
             onPress={() => toggleWeekday(weekday)}
-            style={styles.day}
+            style={isOneRow ? styles.day : styles.twoRowDay}
           >
             <View
               style={[
@@ -70,13 +74,13 @@ export function WeekdayPicker({ title, weekdays, onChange }: WeekdayPickerProps)
 }
 
 const styles = StyleSheet.create({
-  // With part of the card's padding, each target is 44 pt wide on a screen of 356 pt or more.
   week: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-  day: { flex: 1, minWidth: 0, alignItems: 'center' },
+  day: { flex: 1, alignItems: 'center' },
+  twoRowWeek: { flexWrap: 'wrap', rowGap: spacing.xs },
+  twoRowDay: { width: '25%', alignItems: 'center' },
   circle: {
-    width: '88%',
-    maxWidth: 40,
-    aspectRatio: 1,
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,6 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { emailSchema } from '@weektide/core/api/account';
 import { DISCLAIMER } from '@weektide/core/disclaimer';
+import Bell from 'lucide-react-native/icons/bell';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
@@ -9,6 +12,7 @@ import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { HeroScreen } from '@/design/components/HeroScreen';
+import { ListRow } from '@/design/components/ListRow';
 import { Logo } from '@/design/components/Logo';
 import { TextField } from '@/design/components/TextField';
 import { spacing } from '@/design/tokens';
@@ -76,6 +80,23 @@ export function WelcomeScreen({ initialEmail, onCodeSent }: WelcomeScreenProps):
         />
         <Banner message={DISCLAIMER} />
         <LegalLinks />
+      </Card>
+      <Card>
+        <ListRow
+          icon={Bell}
+          title="Know when a dose is due"
+          subtitle="With reminders and your supply"
+        />
+        <ListRow
+          icon={ChartLine}
+          title="See your progress"
+          subtitle="Your weight trend at each dose"
+        />
+        <ListRow
+          icon={FileText}
+          title="Be ready for appointments"
+          subtitle="One report for your prescriber"
+        />
       </Card>
     </HeroScreen>
   );
