@@ -1,5 +1,4 @@
 import { findProduct } from '@weektide/core/medication/products';
-import { DOSE_MG_RANGE, isInRange } from '@weektide/core/records/limits';
 import { parseDecimal } from '@weektide/core/units/decimal';
 import { useState, type ReactElement } from 'react';
 import { Chip } from '@/design/components/Chip';
@@ -8,13 +7,6 @@ import { Row } from '@/design/components/Row';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { formatFieldNumber } from '../shared/useDraft';
-
-export const DOSE_AMOUNT_ERROR = `Choose a dose from ${DOSE_MG_RANGE.min} to ${DOSE_MG_RANGE.max} mg.`;
-
-export function parseDoseMg(text: string): number | null {
-  const doseMg = parseDecimal(text);
-  return doseMg !== null && isInRange(doseMg, DOSE_MG_RANGE) ? doseMg : null;
-}
 
 interface DoseAmountFieldProps {
   productId: string | null;

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@weektide/core/calendar/calendarDate';
+import { countDaysBetween, type CalendarDate } from '@weektide/core/calendar/calendarDate';
 import { formatDaysAgo } from '@weektide/core/format/phrases';
 import { findLatestDose } from '@weektide/core/medication/doseHistory';
 import {
@@ -21,7 +21,7 @@ interface SiteCardProps {
   onChange: (site: InjectionSite) => void;
 }
 
-function describeSite(site: InjectionSite, recentDoses: Dose[], today: string): string {
+function describeSite(site: InjectionSite, recentDoses: Dose[], today: CalendarDate): string {
   const lastDose = findLatestDoseAtSite(recentDoses, site);
   const usage = lastDose
     ? `Last used ${formatDaysAgo(countDaysBetween(lastDose.date, today))}`

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
 import { getClockTime, getInstant, type ClockTime } from '@weektide/core/calendar/timeZone';
 import type { Dose, InjectionSite } from '@weektide/core/records/medication';
 import type { Regimen } from '../plan/medicationDraft';
-import { parseDoseMg } from './DoseAmountField';
+import { parseDoseMg } from './doseValidation';
 
 export interface DoseDraft {
   regimen: Regimen;

@@ -21,9 +21,9 @@ import { useSession } from '@/services/session/sessionContext';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import type { DraftErrors, DraftProps } from '../shared/useDraft';
 import { useSaveAndClose } from '../shared/useSaveChanges';
-import { DOSE_AMOUNT_ERROR } from './DoseAmountField';
 import type { DoseDraft } from './doseDraft';
 import { formatAmountAndSite } from './doseText';
+import { DOSE_AMOUNT_ERROR, FUTURE_DOSE_ERROR } from './doseValidation';
 import { useConfirmDoseWarnings } from './useConfirmDoseWarnings';
 import { useDoseDraft } from './useDoseDraft';
 
@@ -87,7 +87,7 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
   function saveDose(): void {
     if (!dose) return setErrors({ doseText: DOSE_AMOUNT_ERROR });
     if (new Date(dose.takenAt) > getNow()) {
-      return setErrors({ time: 'That time is in the future. Choose when you took it.' });
+      return setErrors({ time: FUTURE_DOSE_ERROR });
     }
     const isPlanChanging = isPlanOffered && draft.shouldUpdatePlan;
     const changes: RecordChange[] = [

@@ -13,6 +13,7 @@ import type { Preferences, WaterUnit } from '@weektide/core/records/profile';
 import type { RecordChange } from '@weektide/core/records/recordTypes';
 import { getDefaultUnits } from '@weektide/core/units/defaultUnits';
 import type { DeviceLocale } from '@/services/device/deviceLocale';
+import { FUTURE_DOSE_ERROR } from '../doses/doseValidation';
 import { EMPTY_MEASUREMENT } from '../plan/measurementText';
 import { parseMedicationDraft, type MedicationDraft } from '../plan/medicationDraft';
 import { parseProfileDraft, type ParsedProfile, type ProfileDraft } from '../plan/profileDraft';
@@ -76,8 +77,7 @@ export function parseOnboardingDraft(
 
   const errors: DraftErrors<OnboardingDraft> = { ...medicationErrors, ...profileErrors };
   if (hasStarted === null) errors.hasStarted = 'Tell us whether you have taken a dose yet.';
-  if (hasStarted && lastDoseAt > now)
-    errors.lastDoseTime = 'That time is in the future. Choose when you took it.';
+  if (hasStarted && lastDoseAt > now) errors.lastDoseTime = FUTURE_DOSE_ERROR;
   if (!medication || !result || Object.keys(errors).length > 0) return { errors, answers: null };
 
   const plan = hasStarted

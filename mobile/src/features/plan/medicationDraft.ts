@@ -1,5 +1,5 @@
 import type { Medication, MedicationPlan } from '@weektide/core/records/medication';
-import { DOSE_AMOUNT_ERROR, parseDoseMg } from '../doses/DoseAmountField';
+import { DOSE_AMOUNT_ERROR, parseDoseMg } from '../doses/doseValidation';
 import type { DraftErrors } from '../shared/useDraft';
 
 export type Regimen = Pick<MedicationPlan, 'drug' | 'productId' | 'form' | 'intervalDays'>;
