@@ -28,6 +28,7 @@ test.each([
   [['13.12'], 'st.lb', 87.996],
   [['13.05'], 'st.lb', 84.821],
   [['13.5'], 'st.lb', 84.821],
+  [['13.5', '13.4', '13.33'], 'st.lb', 84.821],
   [['13.5'], 'st', 85.729],
   [['13.5', '13.25'], undefined, 85.729],
 ])('reads the first of %j stone with the answer %s as %d kg', async (cells, weightUnit, kg) => {

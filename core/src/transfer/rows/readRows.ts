@@ -6,10 +6,8 @@ import { resolveDateOrder } from '../questions';
 import { getCell, type Table } from '../table/readTable';
 import { createZoneConverter } from '../zoneConverter';
 import { createRowReader, type RowResult } from './readRow';
+import { isDecimalColumn } from './readWeight';
 import type { RowContext } from './rowContext';
-
-/** Matches a fraction that cannot be 0 to 13 pounds. */
-const DECIMAL_WEIGHT = /[.,](1[4-9]|[2-9]\d|\d{3})/;
 
 function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions): RowContext {
   const { columns, commentUnit, rows } = table;
@@ -22,7 +20,9 @@ function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions
     zones: createZoneConverter(),
     dateOrder: resolveDateOrder(table, answers.dateOrder),
     weightUnit: answers.weightUnit,
-    hasDecimalWeights: rows.some((row) => DECIMAL_WEIGHT.test(getCell(row, columns.weight))),
+    hasDecimalWeights: isDecimalColumn(
+      rows.map((row) => getCell(row, columns.weight ?? columns.amount)),
+    ),
     thousandsMarks: findThousandsMarks(rows.map((row) => getCell(row, amountColumn))),
   };
 }

@@ -16,8 +16,16 @@ const STONE_AND_POUNDS =
   /^(\d{1,2}) ?(?:stones?|st|:)[ :]?(\d{1,2}(?:[.,]\d+)?) ?(?:lbs?|pounds)?$/i;
 /** 16.7 and 16.12, which people also write for 16 st 7 lb and 16 st 12 lb. */
 const AMBIGUOUS_STONE = /^(\d{1,2})[.,](1[0-3]|0?[1-9])(?!\d)/;
+/** A fraction that cannot be 0 to 13 pounds. */
+const CERTAIN_DECIMAL = /[.,](1[4-9]|[2-9]\d|\d{3})/;
 /** Cronometer appends the source, as in "Weight (Apple Health)". */
 const WEIGHT_METRIC = /^(body ?)?weight\W*(\(|$)/i;
+
+/** Compares counts, so that one typing error does not decide for the whole column. */
+export function isDecimalColumn(cells: string[]): boolean {
+  const decimalCount = cells.filter((cell) => CERTAIN_DECIMAL.test(cell)).length;
+  return decimalCount >= cells.filter((cell) => AMBIGUOUS_STONE.test(cell)).length;
+}
 
 function combineStoneAndPounds(stoneCell: string, poundsCell: string): Quantity {
   const stone = readQuantity(stoneCell, WEIGHT).value;

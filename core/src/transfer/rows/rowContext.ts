@@ -11,7 +11,7 @@ export interface RowContext extends Pick<Table, 'columns' | 'commentUnit'> {
   zones: ZoneConverter;
   dateOrder: DateOrder;
   weightUnit?: WeightNotation;
-  /** True if a weight such as 13.25 proves that no digits after a point are pounds. */
+  /** True if weights such as 13.25 show that the digits after a point are not pounds. */
   hasDecimalWeights: boolean;
   /** Those of the energy or water column. No other quantity reaches 1,000. */
   thousandsMarks: DecimalMark[];
