@@ -1,3 +1,3 @@
 CREATE TABLE "deleted_users" (
-	"id" uuid PRIMARY KEY NOT NULL
+	"user_id_hash" text PRIMARY KEY NOT NULL
 );

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
-import { calculateHmac } from '../auth/hmac';
+import { calculateHmac, calculateSha256 } from '../auth/hashes';
 import type { Context } from '../context';
 import { runTransaction, type Database } from '../db/database';
 import { signInCodes } from '../db/schema/auth';
@@ -13,7 +13,10 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await runTransaction(database, async (transaction) => {
-    await transaction.insert(deletedUsers).values({ id: userId }).onConflictDoNothing();
+    await transaction
+      .insert(deletedUsers)
+      .values({ userIdHash: calculateSha256(userId) })
+      .onConflictDoNothing();
     const [user] = await transaction.delete(users).where(eq(users.id, userId)).returning();
     if (!user) return;
     await transaction
@@ -30,5 +33,7 @@ export function logDeletion(logger: FastifyBaseLogger, userId: string): void {
 }
 
 export async function isUserDeleted(database: Database, userId: string): Promise<boolean> {
-  return (await database.$count(deletedUsers, eq(deletedUsers.id, userId))) > 0;
+  return (
+    (await database.$count(deletedUsers, eq(deletedUsers.userIdHash, calculateSha256(userId)))) > 0
+  );
 }

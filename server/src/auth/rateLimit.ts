@@ -3,7 +3,7 @@ import { lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { rateLimits } from '../db/schema/auth';
 import { buildRetryLaterError } from '../http/errors';
-import { calculateHmac } from './hmac';
+import { calculateHmac } from './hashes';
 
 export interface RateLimit {
   name: string;

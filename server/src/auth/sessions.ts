@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
@@ -6,18 +6,15 @@ import type { Context } from '../context';
 import { sessions } from '../db/schema/auth';
 import { HttpError } from '../http/errors';
 import type { RouteScope } from '../http/routes';
+import { calculateSha256 } from './hashes';
 
 const MAX_IDLE_HOURS = 90 * 24;
-
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
-}
 
 function getTokenHash(request: FastifyRequest): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token)
     throw new HttpError(401, 'unauthorized', 'The Authorization header must hold a bearer token');
-  return hashToken(token);
+  return calculateSha256(token);
 }
 
 /** Returns the bearer token of the new session. */
@@ -28,7 +25,7 @@ export async function createSession(
   const token = randomBytes(32).toString('base64url');
   await database
     .insert(sessions)
-    .values({ tokenHash: hashToken(token), userId, lastUsedAt: getNow() });
+    .values({ tokenHash: calculateSha256(token), userId, lastUsedAt: getNow() });
   return token;
 }
 

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { runTransaction } from '../db/database';
 import { signInCodes } from '../db/schema/auth';
 import { buildRetryLaterError, HttpError } from '../http/errors';
-import { calculateHmac } from './hmac';
+import { calculateHmac } from './hashes';
 import { addFailure, countRemainingAttempts, MAX_FAILURE_COUNT } from './lockout';
 
 /** Replaces any earlier code for `email`, and keeps its failure counts. */

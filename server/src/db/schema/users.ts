@@ -11,5 +11,5 @@ export const users = pgTable('users', {
 
 /** Lets a phone that signs in later tell a deleted account from one that a restore lost. */
 export const deletedUsers = pgTable('deleted_users', {
-  id: uuid().primaryKey(),
+  userIdHash: text().primaryKey(),
 });
