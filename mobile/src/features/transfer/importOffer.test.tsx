@@ -1,21 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { answerOnboarding } from '../../../test/flows';
-import { pressButton, typeText } from '../../../test/interactions';
-import { createPhoneWithStubServer, launchApp, restartApp } from '../../../test/renderApp';
-
-async function completeOnboarding() {
-  const phone = createPhoneWithStubServer({ account: { entitlement: 'none' } });
-  await launchApp(phone);
-  await typeText('Email', 'user@example.com');
-  await pressButton('Send code');
-  await typeText('Code', '123456');
-  await screen.findByText('Your medicine');
-  await answerOnboarding();
-  await pressButton('Save my plan');
-  await pressButton('Start free trial');
-  await screen.findByText('Coming from another app?');
-  return phone;
-}
+import { pressButton } from '../../../test/interactions';
+import { completeOnboarding } from '../../../test/onboardingFlows';
+import { restartApp } from '../../../test/renderApp';
 
 test('the offer after onboarding opens Import', async () => {
   await completeOnboarding();
