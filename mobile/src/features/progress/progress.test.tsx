@@ -125,6 +125,17 @@ describe('maintenance', () => {
     expect(screen.getByText('Maintaining')).toBeOnTheScreen();
   });
 
+  test('replaces targets that are dated tomorrow after travel to the west', async () => {
+    const phone = await openProgress([
+      buildWeighIn(75),
+      { type: 'targets', id: '2027-01-09', payload: buildTargets() },
+    ]);
+
+    await pressButton('Switch to maintenance');
+
+    expect(listTargetKcal(phone)).toEqual([1855, MAINTENANCE_KCAL]);
+  });
+
   test('can be undone', async () => {
     const phone = await openProgress([buildWeighIn(75)]);
     await pressButton('Switch to maintenance');

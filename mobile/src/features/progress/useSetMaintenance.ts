@@ -2,15 +2,17 @@ import { calculateTargets } from '@weektide/core/plan/targets';
 import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useProfile, useTargets } from '@/services/records/usePlan';
 import { useServices } from '@/services/services';
+import { useBuildTargetChanges } from '../settings/useBuildTargetChanges';
 import { useSaveChanges } from '../shared/useSaveChanges';
 
 /** The returned function recalculates the targets from today. It asks before replacing typed ones. */
 export function useSetMaintenance(weightKg: number): (isMaintaining: boolean) => Promise<void> {
-  const { getNow, requestConfirmation } = useServices();
+  const { requestConfirmation } = useServices();
   const { formatNumber } = useFormatter();
   const today = useToday();
   const currentProfile = useProfile();
   const { isCustom } = useTargets(today);
+  const buildTargetChanges = useBuildTargetChanges();
   const saveChanges = useSaveChanges();
 
   return async (isMaintaining) => {
@@ -26,10 +28,7 @@ export function useSetMaintenance(weightKg: number): (isMaintaining: boolean) =>
       if (!isConfirmed) return;
     }
     saveChanges(
-      [
-        { type: 'profile', id: 'profile', payload: profile },
-        { type: 'targets', id: today, payload: { ...targets, computedAt: getNow().toISOString() } },
-      ],
+      [{ type: 'profile', id: 'profile', payload: profile }, ...buildTargetChanges(targets)],
       `Your target is now ${kcalText}`,
     );
   };
