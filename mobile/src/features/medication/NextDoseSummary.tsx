@@ -2,7 +2,7 @@ import { countDaysBetween } from '@weektide/core/calendar/calendarDate';
 import { formatCount } from '@weektide/core/format/phrases';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Caption } from '@/design/components/Caption';
 import { Row } from '@/design/components/Row';
@@ -16,6 +16,9 @@ import { useRemainingSupply } from '../doses/useRemainingSupply';
 import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
 import { CountdownRing, IconRing } from './CountdownRing';
 
+/** Fits "Wednesday," at a font scale of 1. With less width, the texts move below the ring. */
+const MIN_TEXT_WIDTH = 120;
+
 interface SummaryLayoutProps {
   ring: ReactNode;
   overline: string;
@@ -24,10 +27,11 @@ interface SummaryLayoutProps {
 }
 
 function SummaryLayout({ ring, overline, title, caption }: SummaryLayoutProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row style={styles.summary}>
+    <Row isWrapping style={styles.summary}>
       {ring}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Caption>{overline}</Caption>
         <AppText variant="heading">{title}</AppText>
         <Caption>{caption}</Caption>
@@ -81,5 +85,5 @@ export function NextDoseSummary({ dosing }: { dosing: Dosing }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
