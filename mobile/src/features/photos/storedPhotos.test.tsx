@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildMeal } from '@weektide/core/test/builders';
 import { Image } from 'expo-image';
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fakeCameraServices';
-import { doubleTapButton, pressButton, runAndSettle } from '../../../test/interactions';
+import { doubleTapButton, openTab, pressButton, runAndSettle } from '../../../test/interactions';
 import { buildErrorResponse, openAddMeal } from '../../../test/meals';
 import { createSignedInPhone, launchApp, renderApp, restartApp } from '../../../test/renderApp';
 
@@ -55,6 +55,30 @@ test('while uploads fail, the meal shows its photo from the local file', async (
   await pressButton('Save meal');
 
   expect(getThumbnail().props.source).toEqual({ uri: CAMERA_PHOTO_URI });
+});
+
+describe('the sync state in Settings', () => {
+  async function savePhotoAndOpenSettings() {
+    const phone = await reviewPhoto();
+    await pressButton('Save meal');
+    await openTab('Settings');
+    return phone;
+  }
+
+  test('counts a photo whose upload failed', async () => {
+    await savePhotoAndOpenSettings();
+
+    expect(screen.getByText('1 photo waiting')).toBeVisible();
+  });
+
+  test('is up to date once the photo is uploaded', async () => {
+    const phone = await savePhotoAndOpenSettings();
+    acceptUploads(phone);
+
+    await runAndSettle(() => phone.setOnline(true));
+
+    expect(screen.getByText('Up to date')).toBeVisible();
+  });
 });
 
 test.each([

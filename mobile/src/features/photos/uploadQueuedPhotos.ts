@@ -9,11 +9,13 @@ const REFUSAL_CODES = ['invalid_image', 'image_too_large'];
 /** Tries every queued photo, so that none blocks another. Rejects if any remains queued. */
 export async function uploadQueuedPhotos(
   { photoFiles, reportError }: Services,
-  { http, storageKey }: Session,
+  { http, storageKey, photoQueue }: Session,
 ): Promise<void> {
+  const photos = photoFiles.listQueued(storageKey);
+  photoQueue.setState({ photoCount: photos.length });
   const errors: unknown[] = [];
 
-  for (const { photoKey, uri } of photoFiles.listQueued(storageKey)) {
+  for (const { photoKey, uri } of photos) {
     try {
       const form = new FormData();
       form.append('photoKey', photoKey);
@@ -30,5 +32,6 @@ export async function uploadQueuedPhotos(
     }
   }
 
+  photoQueue.setState({ photoCount: errors.length });
   if (errors.length > 0) throw errors[0];
 }

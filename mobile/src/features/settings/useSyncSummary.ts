@@ -4,7 +4,9 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useStore } from 'zustand';
 import { getRequestErrorMessage } from '@/services/api/errorMessage';
+import { useSession } from '@/services/session/sessionContext';
 import { useIsOnline, useSyncStatus } from '@/services/sync/useSyncStatus';
 
 interface SyncSummary {
@@ -20,6 +22,7 @@ function formatEntryCount(count: number): string {
 export function useSyncSummary(): SyncSummary {
   const isOnline = useIsOnline();
   const { pendingCount, rejectedCount, error } = useSyncStatus((status) => status);
+  const { photoCount } = useStore(useSession().photoQueue);
   const pendingSuffix = pendingCount > 0 ? ` · ${formatEntryCount(pendingCount)} waiting` : '';
 
   if (!isOnline) {
@@ -41,6 +44,13 @@ export function useSyncSummary(): SyncSummary {
       icon: CloudUpload,
       title: `Sending ${formatEntryCount(pendingCount)}`,
       message: 'You can keep using Weektide meanwhile.',
+    };
+  }
+  if (photoCount > 0) {
+    return {
+      icon: CloudUpload,
+      title: `${formatCount(photoCount, 'photo')} waiting`,
+      message: 'A photo stays on this phone until it is uploaded. We keep trying.',
     };
   }
   if (rejectedCount > 0) {

@@ -14,6 +14,8 @@ export interface Session extends Credentials {
   http: AxiosInstance;
   sync: SyncEngine;
   connectivity: StoreApi<{ isOnline: boolean }>;
+  /** Updated by `uploadQueuedPhotos`. */
+  photoQueue: StoreApi<{ photoCount: number }>;
   /** Stops syncing and aborts requests. The database stays open. */
   stop: () => void;
 }
@@ -33,6 +35,7 @@ export function startSession(
   });
   const sync = createSyncEngine(http, database.syncStore);
   const connectivity = createStore(() => ({ isOnline: true }));
+  const photoQueue = createStore(() => ({ photoCount: 0 }));
 
   const unsubscribers = [
     database.changeTracker.subscribe((origin) => {
@@ -51,5 +54,5 @@ export function startSession(
     abortController.abort();
   }
 
-  return { ...credentials, database, http, sync, connectivity, stop };
+  return { ...credentials, database, http, sync, connectivity, photoQueue, stop };
 }
