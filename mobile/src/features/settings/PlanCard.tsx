@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Flag from 'lucide-react-native/icons/flag';
+import Syringe from 'lucide-react-native/icons/syringe';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { Card } from '@/design/components/Card';
@@ -29,6 +30,12 @@ export function PlanCard(): ReactElement {
         title="Daily targets"
         subtitle={`${isCustom ? 'Custom · ' : ''}${formatNumber(kcal)} kcal · ${formatNumber(proteinG)} g protein`}
         onPress={() => router.navigate('/settings/targets')}
+      />
+      <ListRow
+        icon={Syringe}
+        title="Dose and medicine"
+        subtitle="Record a new prescription"
+        onPress={() => router.navigate('/medication/change')}
       />
       <ListRow
         icon={Bell}

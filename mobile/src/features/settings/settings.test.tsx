@@ -48,6 +48,14 @@ test("Manage subscription opens the store's page", async () => {
   expect(openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });
 
+test('Dose and medicine opens the medication form', async () => {
+  await openSettings();
+
+  await pressButton('Dose and medicine');
+
+  expect(screen.getByRole('heading', { name: 'Dose and medicine' })).toBeVisible();
+});
+
 test('About has the disclaimer, sources and data credits', async () => {
   await openSettings();
 
