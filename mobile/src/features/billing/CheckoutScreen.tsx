@@ -48,7 +48,7 @@ export function CheckoutScreen(): ReactElement {
   );
 
   const missingPricesNotice = offersQuery.isFetching ? (
-    <ActivityIndicator aria-label="Loading prices" color={colors.primary} />
+    <ActivityIndicator accessible accessibilityLabel="Loading prices" color={colors.primary} />
   ) : (
     <Banner
       tone="warning"

@@ -27,7 +27,11 @@ export function AccountCard(): ReactElement {
       <ListRow
         icon={LogOut}
         title="Sign out"
-        trailing={isSigningOut && <ActivityIndicator aria-label="Syncing" color={colors.primary} />}
+        trailing={
+          isSigningOut && (
+            <ActivityIndicator accessible accessibilityLabel="Syncing" color={colors.primary} />
+          )
+        }
         onPress={requestSignOut}
       />
       <ListRow

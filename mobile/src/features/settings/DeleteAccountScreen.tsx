@@ -44,7 +44,7 @@ export function DeleteAccountScreen(): ReactElement {
         <CardHeader title="This cannot be undone" subtitle={email} />
         <AppText color="textSecondary">
           Every entry and photo is erased from our server and this phone, and your reminders stop.
-          Your other phones erase their copy when they next connect.
+          Your other signed-in phones erase their copy when they next connect.
         </AppText>
         <ListRow
           icon={FileUp}
