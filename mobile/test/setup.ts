@@ -5,6 +5,8 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+// React Native's preset makes this a `jest.fn`, which would record React's calls for every fiber.
+performance.now = Date.now;
 configure({ asyncUtilTimeout: 15_000 });
 // ReducedMotionConfig logs a warning at each launch.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
