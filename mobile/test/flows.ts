@@ -11,13 +11,21 @@ export async function signInThroughScreens(server, email) {
   await typeText('Code', await server.runCommand('getLatestCode', { email }));
 }
 
-export async function answerMedicationSteps() {
+export async function answerMedicineStep() {
   await chooseOption(/^Wegovy$/);
   await pressButton('Continue');
+}
+
+export async function answerDoseStep() {
   await chooseOption('1 mg');
   await chooseOption("I've taken a dose");
   await pickValue('Last dose date', '2027-01-01');
   await pressButton('Continue');
+}
+
+export async function answerMedicationSteps() {
+  await answerMedicineStep();
+  await answerDoseStep();
 }
 
 export async function answerBodyStep({ birthYear = '1987', heightCm = '165' } = {}) {

@@ -10,7 +10,7 @@ import { runAndSettle } from './interactions';
 import { createTestPhone } from './testPhone';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
-const routeKeys = readdirSync(ROUTES_DIRECTORY, { recursive: true })
+export const routeKeys = readdirSync(ROUTES_DIRECTORY, { recursive: true })
   .filter((fileName) => fileName.endsWith('.tsx'))
   .map((fileName) => `./${fileName.replaceAll(path.sep, '/')}`);
 

@@ -19,11 +19,9 @@ function useTrialOffer(): void {
 
 export function TabsLayout(): ReactElement {
   useTrialOffer();
+  // Do not set `freezeOnBlur`: with three tabs frozen, React 19.2 retries their render in an endless loop.
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
     </Tabs>
   );
