@@ -25,6 +25,8 @@ export function CardList<Item>({
       keyExtractor={getKey}
       // Otherwise a new first row would be inserted out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListEmptyComponent={emptyState}
       renderItem={({ item, index }) => (

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../tokens';
 import { HeroBackground } from './HeroBackground';
 import { LightStatusBar } from './LightStatusBar';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenScrollView } from './ScreenScrollView';
 
 /** Lets the last card of a tab scroll above a toast. */
 const TOAST_CLEARANCE = 88;
@@ -17,13 +18,13 @@ export function HeroScreen({ hero, children, footer, isTab }: HeroScreenProps): 
   return (
     <ScreenFrame footer={footer} isTab={isTab} statusBarColor="hero">
       <LightStatusBar />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScreenScrollView>
         <View>
           <HeroBackground />
           {hero}
         </View>
         <View style={[styles.cards, isTab && styles.tabCards]}>{children}</View>
-      </ScrollView>
+      </ScreenScrollView>
     </ScreenFrame>
   );
 }

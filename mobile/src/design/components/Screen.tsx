@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../tokens';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenScrollView } from './ScreenScrollView';
 
 interface ScreenProps extends ScreenFrameProps, ScreenHeaderProps {
   /** False if a child, such as a FlashList, does the scrolling. */
@@ -20,12 +21,9 @@ export function Screen({
     <ScreenFrame footer={footer} isTab={isTab} statusBarColor="background">
       <ScreenHeader exit={isTab ? 'none' : 'back'} {...headerProps} />
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, styles.scrollContent]}
-        >
+        <ScreenScrollView contentContainerStyle={[styles.content, styles.scrollContent]}>
           {children}
-        </ScrollView>
+        </ScreenScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent]}>{children}</View>
       )}

@@ -29,15 +29,24 @@ function TabButton({
   navigation,
 }: TabButtonProps): ReactElement {
   const { colors } = useTheme();
-  const isSelected = state.routes[state.index]?.name === routeName;
+  const selectedRoute = state.routes[state.index];
+  const isSelected = selectedRoute?.name === routeName;
   const color = isSelected ? 'primary' : 'textSecondary';
+
+  function selectTab(): void {
+    // `useScrollToTop` listens for `tabPress`.
+    if (isSelected)
+      navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+    else navigation.navigate(routeName);
+  }
+
   return (
     <Touchable
       // VoiceOver has no trait for the tab role.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={`${label} tab`}
       aria-selected={isSelected}
-      onPress={() => navigation.navigate(routeName)}
+      onPress={selectTab}
       style={styles.tab}
     >
       <View

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
 import { ScreenStack, ScreenStackItem } from 'react-native-screens';
-import { openRoute, pressButton } from '../../../test/interactions';
+import { openRoute, openTab, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 const listPresentations = () =>
@@ -24,6 +24,14 @@ test('a route that replaces the + sheet is pushed', async () => {
   await pressButton(/^Side effect/);
 
   expect(listPresentations()).toEqual(['push', 'push']);
+});
+
+test('a tap on the selected tab scrolls it to the top', async () => {
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await openTab('Today');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: true });
 });
 
 test("the status bar is light over a sheet's scrim", async () => {
