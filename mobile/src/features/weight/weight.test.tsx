@@ -26,11 +26,11 @@ test('a weigh-in takes one tap and a drag', async () => {
 });
 
 test('acceptance 7: dragging the ruler to 14 st stores 88.9 kg', async () => {
-  // 90.718 kg is 14 st 4 lb, and a tick is 0.2 lb.
+  // 90.718 kg is 14 st 4 lb, and a tick is 0.1 lb.
   const phone = await openWeightSheet([buildWeighIn('2027-01-07', 90.718)]);
   await chooseOption('Stone');
 
-  await dragRuler(-20);
+  await dragRuler(-40);
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '14 st 0 lb' });
   expect(phone.listPayloads('weight')[1].kg).toBeCloseTo(88.9, 2);

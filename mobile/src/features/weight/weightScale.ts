@@ -37,7 +37,7 @@ export function buildWeightScale(unit: WeightUnit, decimalSeparator: string): Ru
   return {
     min: Math.ceil(convertFromKg(WEIGHT_KG_RANGE.min, getRulerUnit(unit))),
     max: Math.floor(convertFromKg(WEIGHT_KG_RANGE.max, getRulerUnit(unit))),
-    step: unit === 'kg' ? 0.1 : 0.2,
+    step: 0.1,
     ticksPerLabel: 10,
     formatLabel: isStone ? formatStoneAndPounds : formatWholeNumber,
     readout: isStone ? stoneReadout : [{ unit, characterCount: 4.6, formatValue }],
