@@ -13,22 +13,27 @@ import { ScrollRow } from '@/design/components/ScrollRow';
 import { TextField } from '@/design/components/TextField';
 import { useLocale } from '@/services/calendar/calendarContext';
 import { formatFieldNumber } from '../../shared/useDraft';
+import type { TypedGrams } from './mealDraft';
 import { Stepper } from './Stepper';
 
 interface ItemEditorProps {
   item: EditableItem;
-  onResize: (item: EditableItem) => void;
+  typedGrams?: TypedGrams;
+  onResize: (item: EditableItem, typedGrams: TypedGrams) => void;
   onSwap: () => void;
   onRemove: () => void;
 }
 
-export function ItemEditor({ item, onResize, onSwap, onRemove }: ItemEditorProps): ReactElement {
+export function ItemEditor({
+  item,
+  typedGrams,
+  onResize,
+  onSwap,
+  onRemove,
+}: ItemEditorProps): ReactElement {
   const { decimalSeparator } = useLocale();
   // Each amount scales the item as it was when opened, so that rounding does not accumulate.
   const [initialItem] = useState(item);
-  const [typed, setTyped] = useState<{ text: string; grams: number; isInvalid: boolean }>();
-  // A portion change resizes `item` too, which makes the typed text stale.
-  const currentInput = typed?.grams === item.grams ? typed : undefined;
   const stepG = initialItem.grams / 2;
 
   function formatGrams(grams: number): string {
@@ -37,9 +42,7 @@ export function ItemEditor({ item, onResize, onSwap, onRemove }: ItemEditorProps
 
   function changeGramsText(text: string): void {
     const resizedItem = resizeItem(initialItem, parseDecimal(text) ?? 0);
-    const newItem = resizedItem ?? initialItem;
-    setTyped({ text, grams: newItem.grams, isInvalid: text !== '' && !resizedItem });
-    onResize(newItem);
+    onResize(resizedItem ?? initialItem, { text, isInvalid: text !== '' && !resizedItem });
   }
 
   function changeGrams(grams: number): void {
@@ -59,7 +62,7 @@ export function ItemEditor({ item, onResize, onSwap, onRemove }: ItemEditorProps
           unit="g"
           isLabelHidden
           placeholder={formatGrams(initialItem.grams)}
-          value={currentInput?.text ?? formatGrams(item.grams)}
+          value={typedGrams?.text ?? formatGrams(item.grams)}
           onChangeText={changeGramsText}
           keyboardType="decimal-pad"
           maxLength={7}
@@ -67,7 +70,7 @@ export function ItemEditor({ item, onResize, onSwap, onRemove }: ItemEditorProps
           style={styles.amountField}
         />
       </Stepper>
-      {currentInput?.isInvalid && (
+      {typedGrams?.isInvalid && (
         <FieldError message="Enter a weight above 0 that fits in one meal." />
       )}
       {item.portions?.length ? (

@@ -27,6 +27,11 @@ export function ItemsCard({
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
   const items = getEatenItems(draft.amounts);
 
+  function toggleEditor(index: number): void {
+    setEditorIndex(index === editorIndex ? null : index);
+    if (draft.typedGrams) onChange({ typedGrams: undefined });
+  }
+
   function setItemAndClose(index: number, item: EditableItem | null): void {
     setEditorIndex(null);
     setPickerIndex(null);
@@ -50,12 +55,15 @@ export function ItemsCard({
             subtitle={formatItemAmount(item, formatter)}
             kcal={item.kcal}
             trailingIcon={index === editorIndex ? ChevronUp : ChevronDown}
-            onPress={() => setEditorIndex(index === editorIndex ? null : index)}
+            onPress={() => toggleEditor(index)}
           />
           {index === editorIndex && (
             <ItemEditor
               item={item}
-              onResize={(resizedItem) => onChange(replaceItem(draft, index, resizedItem))}
+              typedGrams={draft.typedGrams}
+              onResize={(resizedItem, typedGrams) =>
+                onChange({ ...replaceItem(draft, index, resizedItem), typedGrams })
+              }
               onSwap={() => setPickerIndex(index)}
               onRemove={() => setItemAndClose(index, null)}
             />

@@ -10,7 +10,7 @@ import { Row } from '@/design/components/Row';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { formatFieldNumber } from '../../shared/useDraft';
-import { isGramsTextInvalid, type MealDraft, type MealDraftProps } from './mealDraft';
+import type { MealDraft, MealDraftProps, TypedGrams } from './mealDraft';
 import { Stepper } from './Stepper';
 
 /** At the default text size. The stepper wraps below the title if less than this remains. */
@@ -33,11 +33,11 @@ export function PortionControl({ draft, onChange }: MealDraftProps): ReactElemen
   const formatter = useFormatter();
   const { decimalSeparator } = useLocale();
   const { fontScale } = useWindowDimensions();
-  const { amounts, portionG } = draft;
+  const { amounts, portionG, typedGrams } = draft;
   const { portionMultiplier } = amounts;
 
-  function changePortion(multiplier: number, gramsText?: string): void {
-    onChange({ amounts: setPortionMultiplier(amounts, multiplier), gramsText });
+  function changePortion(multiplier: number, newTypedGrams?: TypedGrams): void {
+    onChange({ amounts: setPortionMultiplier(amounts, multiplier), typedGrams: newTypedGrams });
   }
 
   return (
@@ -63,11 +63,14 @@ export function PortionControl({ draft, onChange }: MealDraftProps): ReactElemen
           unit="g"
           placeholder={formatFieldNumber(portionG, decimalSeparator)}
           value={
-            draft.gramsText ??
+            typedGrams?.text ??
             formatFieldNumber(roundToDecimals(portionG * portionMultiplier, 1), decimalSeparator)
           }
-          error={isGramsTextInvalid(draft) ? 'Enter a weight above 0.' : undefined}
-          onChangeText={(text) => changePortion((parseDecimal(text) || portionG) / portionG, text)}
+          error={typedGrams?.isInvalid ? 'Enter a weight above 0.' : undefined}
+          onChangeText={(text) => {
+            const grams = parseDecimal(text);
+            changePortion(grams ? grams / portionG : 1, { text, isInvalid: text !== '' && !grams });
+          }}
           keyboardType="decimal-pad"
           maxLength={6}
           selectTextOnFocus

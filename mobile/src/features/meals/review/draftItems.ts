@@ -31,7 +31,7 @@ function changeItems(
     name: getNameAfterItemChange(draft.name, amounts.items, items),
     basis: undefined,
     portionG: undefined,
-    gramsText: undefined,
+    typedGrams: undefined,
   };
 }
 

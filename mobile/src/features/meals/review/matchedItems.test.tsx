@@ -98,6 +98,26 @@ test('a food picked for an unmatched part clears its warning', async () => {
   expect(getCaloriesField()).toHaveDisplayValue('500');
 });
 
+test.each(['0', '99999'])('an item weight of "%s" is not saved', async (gramsText) => {
+  const phone = await openEstimate();
+  await pressButton('Egg');
+  await typeText('Amount, g', gramsText);
+
+  await pressButton('Save meal');
+
+  expect(phone.listPayloads('meal')).toEqual([]);
+});
+
+test('the weight typed for one item does not show in the next', async () => {
+  await openEstimate();
+  await pressButton('Egg');
+  await typeText('Amount, g', '200');
+
+  await pressButton('Toast');
+
+  expect(screen.getByLabelText('Amount, g')).toHaveDisplayValue('30');
+});
+
 test('an open item follows a portion change', async () => {
   await openEstimate();
   await pressButton('Egg');

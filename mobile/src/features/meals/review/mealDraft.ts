@@ -3,10 +3,14 @@ import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
 import { createMealAmounts, type MealAmounts } from '@weektide/core/nutrition/mealAmounts';
 import type { Meal, MealSlot } from '@weektide/core/records/food';
 import { MAX_NAME_LENGTH } from '@weektide/core/records/limits';
-import { parseDecimal } from '@weektide/core/units/decimal';
 import type { MealPhoto } from '../../photos/PhotoCard';
 import type { DraftProps } from '../../shared/useDraft';
 import type { MealPrefill } from '../mealRoutes';
+
+export interface TypedGrams {
+  text: string;
+  isInvalid: boolean;
+}
 
 export interface MealDraft extends Pick<
   Meal,
@@ -17,8 +21,8 @@ export interface MealDraft extends Pick<
   basis?: Estimate['basis'] | 'library';
   /** The weight of a portion of 1 of a packaged food. */
   portionG?: number;
-  /** "Amount eaten" as typed. Absent while the field shows a calculated weight. */
-  gramsText?: string;
+  /** The visible weight field as typed. Absent while it shows a calculated weight. */
+  typedGrams?: TypedGrams;
   /** Parts of the description that no item covers yet. */
   unmatchedParts: string[];
   photo: MealPhoto | null;
@@ -68,8 +72,4 @@ export function convertMealToDraft(meal: Meal): MealDraft {
     photo: photoKey ? { photoKey } : null,
     isSavedToLibrary: false,
   };
-}
-
-export function isGramsTextInvalid({ gramsText }: MealDraft): boolean {
-  return gramsText ? !parseDecimal(gramsText) : false;
 }

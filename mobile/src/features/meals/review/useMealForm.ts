@@ -14,12 +14,7 @@ import { useDiscardGuard } from '../../shared/useDiscardGuard';
 import { useDraft } from '../../shared/useDraft';
 import { useSaveAndClose } from '../../shared/useSaveChanges';
 import type { MealPrefill } from '../mealRoutes';
-import {
-  convertMealToDraft,
-  createNewDraft,
-  isGramsTextInvalid,
-  type MealDraft,
-} from './mealDraft';
+import { convertMealToDraft, createNewDraft, type MealDraft } from './mealDraft';
 import { useSaveMeal } from './useSaveMeal';
 
 interface MealForm {
@@ -60,7 +55,7 @@ export function useMealForm(requestedId: string, prefill: MealPrefill): MealForm
   const isExisting = existing !== undefined;
   const name = draft.name.trim();
   const nutrients = getEatenNutrients(draft.amounts);
-  const isValid = name !== '' && nutrients !== null && !isGramsTextInvalid(draft);
+  const isValid = name !== '' && nutrients !== null && !draft.typedGrams?.isInvalid;
   const replacedRecord = draft.isSavedToLibrary ? findReplacedRecord(library, draft) : undefined;
 
   function submitMeal(): void {
