@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
@@ -17,3 +18,17 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { scheme: 'weektide' }, executionEnvironment: 'standalone' },
 }));
+
+// React logs this when a real timer, such as the toast's, fires between two steps on a slow machine.
+const TIMING_WARNING = 'not wrapped in act(';
+const consoleMessages = [];
+
+for (const method of ['error', 'warn']) {
+  console[method] = (...parameters) => void consoleMessages.push(format(...parameters));
+}
+
+// A test that expects a message replaces the console method with `jest.spyOn`.
+afterEach(() => {
+  const messages = consoleMessages.splice(0).filter((message) => !message.includes(TIMING_WARNING));
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+});
