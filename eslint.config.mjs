@@ -73,7 +73,8 @@ export default defineConfig(
           property,
           message: HERMES_MESSAGE,
         })),
-        ...['formatToParts', 'toSorted', 'groupBy'].map((property) => ({
+        { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+        ...['formatToParts', 'toSorted'].map((property) => ({
           property,
           message: HERMES_MESSAGE,
         })),

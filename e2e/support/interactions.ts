@@ -4,13 +4,6 @@ export const chooseOption = (page, name) => page.getByRole('radio', { name, exac
 
 export const openTab = (page, name) => page.getByLabel(`${name} tab`).click();
 
-/** Opens the date or time chip labelled `label`, and picks `value`. */
-export async function pickValue(page, label, value) {
-  await pressButton(page, new RegExp(`^${label}: `));
-  await page.getByLabel(label, { exact: true }).fill(value);
-  await pressButton(page, 'Set');
-}
-
 /** Drags the ruler by `distance` points, and pauses before release so that it does not fling. */
 export async function dragRuler(page, distance) {
   const ruler = page.getByRole('slider');
