@@ -3,13 +3,17 @@ import type { OcrEngine, TextBox } from './ocr/ocrEngine';
 import { getAspectRatio, getGap } from './ocr/rectangle';
 import type { Page } from './ocr/straightenPage';
 import type { TextLine } from './ocr/textLine';
-import { getLastMacronutrientY, hasNutritionText } from './table/locateTable';
+import { getFootnoteY, getLastMacronutrientY, hasNutritionText } from './table/locateTable';
 
 /** A narrower box is vertical text, not a single digit. */
 const MIN_ASPECT_RATIO = 0.4;
 /** The detector's angle for a shorter box follows the outline of the characters, not the baseline. */
 const MIN_TILTED_ASPECT_RATIO = 1.5;
 const MAX_CELL_ASPECT_RATIO = 4;
+const MAX_ROW_ASPECT_RATIO = 12;
+const MICRONUTRIENT_PENALTY = 4;
+/** The footnote is itself a table of nutrients, large enough to exhaust the budget. */
+const FOOTNOTE_PENALTY = 24;
 
 function normalizeShortLine(line: TextLine): TextLine {
   if (getAspectRatio(line) >= MIN_TILTED_ASPECT_RATIO) return line;
@@ -17,24 +21,38 @@ function normalizeShortLine(line: TextLine): TextLine {
 }
 
 /** Whether `box` is a table cell and `line` touches it or is on its left, as a row name is. */
-function isRelatedTo(line: TextLine, box: TextBox): boolean {
+function isBesideCell(line: TextLine, box: TextBox): boolean {
   const isOnSameRow = Math.abs(line.centerY - box.centerY) < 0.7 * box.height;
   const isCell = getAspectRatio(box) <= MAX_CELL_ASPECT_RATIO;
   return isCell && ((isOnSameRow && line.centerX < box.centerX) || getGap(line, box) === 0);
 }
 
+/** Whether `box` is a table row and `line` is just above or below it, at the same margin. */
+function isAdjacentRow(line: TextLine, box: TextBox): boolean {
+  const centerOffset = Math.abs(line.centerX - box.centerX);
+  const marginOffset = Math.abs(centerOffset - Math.abs(line.width - box.width) / 2);
+  const isRow = getAspectRatio(box) <= MAX_ROW_ASPECT_RATIO;
+  return isRow && marginOffset < box.height && getGap(line, box) < box.height;
+}
+
 /** Lower is earlier. Prose is long and far from the table, so it comes last. */
 function getReadingOrder(line: TextLine, nutritionBoxes: TextBox[]): number {
-  if (nutritionBoxes.some((box) => isRelatedTo(line, box))) return getAspectRatio(line) / 4;
+  const isInTable = nutritionBoxes.some(
+    (box) => isBesideCell(line, box) || isAdjacentRow(line, box),
+  );
+  if (isInTable) return getAspectRatio(line) / 4;
   const isNear = nutritionBoxes.some((box) => getGap(line, box) < 2 * box.height);
   return getAspectRatio(line) / (isNear ? 2 : 1);
 }
 
 function findNextLine(lines: TextLine[], nutritionBoxes: TextBox[]): TextLine | undefined {
   const lastRowY = getLastMacronutrientY(nutritionBoxes);
+  const footnoteY = getFootnoteY(nutritionBoxes);
   return minBy(lines, (line) => {
+    const order = getReadingOrder(line, nutritionBoxes);
+    if (line.centerY > footnoteY) return order * FOOTNOTE_PENALTY;
     const isBelowMacronutrients = line.centerY > lastRowY + 4 * line.height;
-    return getReadingOrder(line, nutritionBoxes) * (isBelowMacronutrients ? 4 : 1);
+    return isBelowMacronutrients ? order * MICRONUTRIENT_PENALTY : order;
   });
 }
 

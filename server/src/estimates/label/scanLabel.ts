@@ -1,6 +1,7 @@
 import type { Estimate } from '@weektide/core/api/food';
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type { Image } from 'paddleocr';
+import { convertToCrop, mergePasses } from './mergePasses';
 import type { OcrEngine } from './ocr/ocrEngine';
 import { cropImage, getAspectRatio } from './ocr/rectangle';
 import { straightenPage } from './ocr/straightenPage';
@@ -14,7 +15,7 @@ const TOTAL_BUDGET = 450;
 /** Labels use condensed type, of which the recognizer drops characters. */
 const HORIZONTAL_STRETCH = 1.3;
 
-/** Reads the whole photo and, if that is not enough, a magnified crop of its table. */
+/** Reads the whole photo and, if that is not enough, a magnified crop of its table, alone and merged. */
 export async function scanLabel(engine: OcrEngine, photo: Image): Promise<Estimate | null> {
   const page = await straightenPage(engine, photo);
   const boxes = await recognizePage(engine, page, FIRST_PASS_BUDGET);
@@ -22,7 +23,7 @@ export async function scanLabel(engine: OcrEngine, photo: Image): Promise<Estima
   if (reading && !reading.isFallback) return reading.estimate;
 
   const table = locateTable(boxes, page.image);
-  if (!table) return null;
+  if (!table) return reading?.estimate ?? null;
   const crop = cropImage(page.image, table);
   const image = crop.resize({
     width: Math.round(crop.width * HORIZONTAL_STRETCH),
@@ -34,5 +35,10 @@ export async function scanLabel(engine: OcrEngine, photo: Image): Promise<Estima
     cropPage,
     TOTAL_BUDGET - sumBy(boxes, getAspectRatio),
   );
-  return (parseLabel(cropBoxes) ?? reading)?.estimate ?? null;
+  const mergedBoxes = mergePasses(
+    boxes.map((box) => convertToCrop(box, table, HORIZONTAL_STRETCH)),
+    cropBoxes,
+  );
+  const readings = compact([parseLabel(cropBoxes), parseLabel(mergedBoxes), reading]);
+  return (readings.find(({ isFallback }) => !isFallback) ?? readings[0])?.estimate ?? null;
 }

@@ -38,8 +38,9 @@ export function classifyTableColumns(
   if (per100gColumns.length > 0) {
     return { serving: difference(columns, per100gColumns)[0], per100g: per100gColumns[0] };
   }
-  if (format.isNutritionFacts && !format.hasKj)
+  if (format.isNutritionFacts && !format.hasKj) {
     return classifySingleColumn(firstColumn, headers, format);
+  }
 
   const serving = columns.find((column) =>
     headers.perServing.some((header) => isDirectlyAbove(header, column)),

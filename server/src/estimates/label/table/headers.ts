@@ -9,11 +9,19 @@ export interface Headers {
   perServing: Span[];
 }
 
-export function findHeaders(terms: Term[], cells: Cell[]): Headers {
-  // "100 g" alone, or the second line of a header that wraps after "Per".
-  const bareHeaders = cells.filter(
-    ({ kind, digits, unit }) => !kind && digits === '100' && (unit === 'g' || unit === 'other'),
+/** Whether `cell` is "100 g" alone, or the second line of a header that wraps after "Per". */
+function isBarePer100gHeader(cell: Cell, cells: Cell[]): boolean {
+  if (cell.digits !== '100' || (cell.unit !== 'g' && cell.unit !== 'other')) return false;
+  if (cell.kind !== 'servingSize') return cell.kind === null;
+  // The headers can share a row with the serving size, whose own amount then comes first.
+  return cells.some(
+    ({ kind, unit, box, left }) =>
+      kind === 'servingSize' && unit === cell.unit && box !== cell.box && left < cell.left,
   );
+}
+
+export function findHeaders(terms: Term[], cells: Cell[]): Headers {
+  const bareHeaders = cells.filter((cell) => isBarePer100gHeader(cell, cells));
   return {
     percent: terms.filter(({ kind }) => kind === 'percentHeader'),
     per100g: [...terms.filter(({ kind }) => kind === 'per100gHeader'), ...bareHeaders],

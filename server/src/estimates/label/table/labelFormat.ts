@@ -10,12 +10,15 @@ export interface LabelFormat {
 }
 
 const NUTRITION_FACTS_PATTERN =
-  /facts|daily ?value|% ?dv|amount ?(?:per|\/) ?serv|per ?contain|calories ?from|valeur ?quotid/;
+  /daily ?value|% ?dv|amount ?(?:per|\/) ?serv|per ?contain|calories ?from|valeur ?quotid/;
 
 export function detectFormat(boxes: TextBox[], amounts: Amount[]): LabelFormat {
   const text = normalizeText(boxes.map((box) => box.text).join('\n'));
+  // Tables per 100 g use the title too, but they name the first row "Energy", not "Calories".
+  const hasPanelTitle =
+    text.includes('facts') && (text.includes('alories') || !text.includes('energ'));
   return {
-    isNutritionFacts: NUTRITION_FACTS_PATTERN.test(text),
+    isNutritionFacts: hasPanelTitle || NUTRITION_FACTS_PATTERN.test(text),
     hasKj: text.includes('kj'),
     hasKcal: /kca|calories/.test(text) || amounts.some(({ unit }) => unit === 'kcal'),
   };

@@ -1,4 +1,4 @@
-import { maxBy, medianBy } from 'es-toolkit';
+import { maxBy, meanBy, medianBy } from 'es-toolkit';
 import type { TextBox } from '../ocr/ocrEngine';
 import { getGap, type Rectangle } from '../ocr/rectangle';
 import { tokenizeBoxes } from './tokens';
@@ -43,6 +43,12 @@ export function getLastMacronutrientY(boxes: TextBox[]): number {
     Math.min(...terms.filter((term) => term.kind === kind).map(({ centerY }) => centerY)),
   );
   return Math.max(...topYs);
+}
+
+/** Returns the y of a Nutrition Facts footnote's headers "2,000" and "2,500", or Infinity. */
+export function getFootnoteY(boxes: TextBox[]): number {
+  const headers = boxes.filter(({ text }) => /^2[.,][05]00$/.test(text));
+  return headers.length > 1 ? meanBy(headers, ({ centerY }) => centerY) : Infinity;
 }
 
 /** Returns the part of the image around the largest group of nutrition terms, or null if none. */

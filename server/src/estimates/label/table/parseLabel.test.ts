@@ -65,6 +65,7 @@ test.each([
   ['0 read as O', 'canadian', { 'Fibres 0 g': 'FibresOg' }],
   ['a misspelled name', 'us', { Carbohydrate: 'Cartohydrale' }],
   ['a lost decimal point', 'euMultilingual', { '57,5 g': '575 g' }],
+  ['two lost decimal points', 'indian', { '6.9': '69', '13.0': '130' }],
   ['two cells in one box', 'uk', { '8.0g      3.6g': '8.0g .... 3.6g' }],
   ['"total" on its own line', 'australian', { 'Fat, total ': 'Fat\n      - total    ' }],
   [
@@ -78,6 +79,21 @@ test.each([
     { 'Protein        ': 'Protein ...... ', 'total     ': 'total ... ', 'ate   ': 'ate . ' },
   ],
   ['calories from fat', 'us', { 'Amount per serving': 'Calories from Fat 220' }],
+  ['"i" read as "l" beside another error', 'us', { Protein: 'Protoln' }],
+  ['a claim above the panel', 'us', { Nutrition: '3g PROTEIN 4g FIBER\n      Nutrition' }],
+  ['a net weight of 100 g', 'us', { Nutrition: 'NET WT 3.5 OZ (100g)\n      Nutrition' }],
+  ['calories under their name', 'usTabular', { '170': '', 'Protein 4g': 'Protein 4g\n      170' }],
+  [
+    'calories above the % Daily Value',
+    'usDualColumn',
+    { '220          440': '        220          440' },
+  ],
+  [
+    'a name that has only a percentage',
+    'usLinear',
+    { 'Sodium 220mg (10% DV), Total Carb.': '', '22g (8% DV)': 'Sodium (10% DV), Total Carb. 22g' },
+  ],
+  ['a footnote beside the panel', 'usTabular', { '13%': '13%    Calories: 2,000  2,500' }],
 ])('reads through %s', (_, layout, replacements) => {
   expect(parseLayout(layout, replacements).estimate).toMatchObject(LABEL_LAYOUTS[layout].expected);
 });
@@ -97,6 +113,12 @@ test.each([
     { 'Per 100g  Per 45g': 'Per 45g  Per 100g' },
   ],
   ['no header states the basis', 'indian', { 'Per 100 g': '' }],
+  [
+    'only the title of an "Energy" table suggests a serving',
+    'indian',
+    { 'NUTRITIONAL INFORMATION': 'NUTRITION FACTS', 'Per 100 g': '' },
+  ],
+  ['a value fits with and without a decimal point', 'indian', { '454': '431', '6.9': '13' }],
 ])('returns null if %s', (_, layout, replacements) => {
   expect(parseLayout(layout, replacements)).toBeNull();
 });
@@ -120,6 +142,18 @@ test('reads a table that is printed as two halves', () => {
     carbsG: 77.3,
     fatG: 13,
   });
+});
+
+test('reads a wrapped "100 g" header in the row of the serving size', () => {
+  const boxes = buildTextBoxes(`
+                        Per       Per
+    Serving size: 50 g  Serving   100 g
+    Energy              735 kJ    1470 kJ
+    Protein             5.0 g     9.9 g
+    Fat                 2.4 g     4.8 g
+    Carbohydrate        33.5 g    67.0 g`);
+
+  expect(parseLabel(boxes).estimate).toMatchObject({ kcal: 176, basis: 'serving', servingG: 50 });
 });
 
 test('reads a label whose zeros are all recognized as letters', () => {

@@ -71,7 +71,7 @@ export function parseLabel(boxes: TextBox[]): LabelReading | null {
 
   const tableColumns = findTableColumns(cellColumns);
   const hasTwoBases = tableColumns.length > 1 && headers.per100g.length > 0;
-  const singleColumn = findInlineColumn(cells) ?? findSplitColumn(cellColumns);
+  const singleColumn = findInlineColumn(cells, tokens.terms) ?? findSplitColumn(cellColumns);
   const columns =
     singleColumn && !hasTwoBases
       ? classifySingleColumn(singleColumn, headers, format)

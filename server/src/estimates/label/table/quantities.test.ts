@@ -1,14 +1,16 @@
 import { expect, test } from 'vitest';
-import { findQuantities, getGramDigits } from './quantities';
+import { findQuantities, getGramDigits, parseEnergy } from './quantities';
 
 test.each([
   ['12,5 g', [['12.5', 'g']]],
   ['<0.5g', [['0.5', 'g']]],
   ['llg', [['11', 'g']]],
+  ['ig', [['1', 'g']]],
+  ['lessthanlg', [['1', 'g']]],
   ['6.6q', [['6.6', 'g']]],
   ['trace', [['0', 'g']]],
   ['180mg', [['180', 'other']]],
-  ['1,799 kj', [['1799', 'kj']]],
+  ['145(cal)', [['145', 'kcal']]],
   ['129kcol', [['129', 'kcal']]],
   [
     '2g3%',
@@ -27,6 +29,14 @@ test.each([
   ['yogurt', []],
 ])('finds the quantities in "%s"', (text, expected) => {
   expect(findQuantities(text).map(({ digits, unit }) => [digits, unit])).toEqual(expected);
+});
+
+test.each([
+  ['1,799 kj', 1799],
+  ['1,060', 1060],
+  ['493.5 kcal', 493.5],
+])('parses the energy "%s" as %d', (text, expected) => {
+  expect(findQuantities(text).map(parseEnergy)).toEqual([expected]);
 });
 
 test.each([

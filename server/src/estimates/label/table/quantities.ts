@@ -10,7 +10,7 @@ export interface Quantity {
 
 /** Each pattern includes the usual misreadings of its unit. An earlier entry wins. */
 const UNIT_PATTERNS: [Unit, string][] = [
-  ['kcal', 'k ?[ce][ao]?[l1i]?|ca[l1i](?![oc])'],
+  ['kcal', 'k ?[ce][ao]?[l1i]?|\\(?ca[l1i](?![oc])'],
   ['other', 'mc?[gq9]|[uμk]g|m[l1i]|oz'],
   ['kj', 'k[j\\])]?'],
   ['g', '[gq]'],
@@ -19,10 +19,12 @@ const UNIT_PATTERNS: [Unit, string][] = [
 
 const DIGITS_PATTERN = [
   // Letters that resemble digits count directly before "g", as in "og" and "l.sg".
-  /(?:(?<![a-z])(?:[ol]|[sd](?=g))|\d)[\dol]{0,2}(?:[.,:][\dols]{1,2})?(?= ?g(?![a-z]))/,
+  /(?:(?<![a-z])(?:[ol]|[sdi](?=g))|\d)[\dol]{0,2}(?:[.,:][\dols]{1,2})?(?= ?g(?![a-z]))/,
   /\d(?:\d|o(?![a-z]))*(?:(?:[,·]|\. ?)\d+)?/,
   // The zeros of "carbohydrateog", "fibresog" and "calories o".
   /(?<=[es])o(?= ?g(?![a-z]))|(?<![a-z])o$/,
+  // The 1 of "lessthanlg".
+  /(?<=than)[il](?= ?g)/,
 ]
   .map(({ source }) => source)
   .join('|');
@@ -33,14 +35,12 @@ const QUANTITY_PATTERN = new RegExp(
 );
 const NEGLIGIBLE_PATTERN = /^\s*(?:traces?|nil|negligible)\s*$/;
 
-function normalizeDigits(text: string, unit: Unit | null): string {
-  const digits = text
+function normalizeDigits(text: string): string {
+  return text
     .replace(/[od]/g, '0')
-    .replaceAll('l', '1')
+    .replace(/[il]/g, '1')
     .replaceAll('s', '5')
     .replace(/[.,:·] ?/, '.');
-  const hasThousandsSeparator = unit === 'kj' && /\.\d{3}$/.test(digits);
-  return hasThousandsSeparator ? digits.replace('.', '') : digits;
 }
 
 /** `text` must be the result of `normalizeText`. "<1g" yields 1, the printed bound. */
@@ -50,9 +50,14 @@ export function findQuantities(text: string): (TextRange & Quantity)[] {
   }
   return [...text.matchAll(QUANTITY_PATTERN)].map(({ 0: match, index, groups = {} }) => {
     const unit = UNIT_PATTERNS.find(([name]) => groups[name])?.[0] ?? null;
-    const digits = normalizeDigits(groups.digits ?? '', unit);
+    const digits = normalizeDigits(groups.digits ?? '');
     return { digits, unit, start: index, end: index + match.length };
   });
+}
+
+/** Energy never has three decimals, so the mark in "1,060" separates thousands. */
+export function parseEnergy({ digits }: Quantity): number {
+  return Number(digits.replace(/\.(?=\d{3}$)/, ''));
 }
 
 /**

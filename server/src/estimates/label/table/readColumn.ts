@@ -1,3 +1,4 @@
+import { KJ_PER_KCAL } from '@weektide/core/units/energy';
 import { minBy } from 'es-toolkit';
 import {
   calculateMaxFiberG,
@@ -6,14 +7,13 @@ import {
   type Composition,
 } from './energyCheck';
 import type { LabelFormat } from './labelFormat';
-import { getGramDigits } from './quantities';
+import { getGramDigits, parseEnergy } from './quantities';
 import type { Cell } from './rows';
 import type { ValueColumn } from './valueColumns';
 import type { TermKind } from './vocabulary';
 
 export type ColumnValues = Composition & { kcal: number };
 
-const KJ_PER_KCAL = 4.184;
 /** Excludes the reference intake of 2,000 kcal, whose column also passes the energy check. */
 const MAX_KCAL = 1900;
 const ALIGNED_ROW_DISTANCE = 0.35;
@@ -58,19 +58,26 @@ function readComposition(cells: Cell[]): Composition | null {
   };
 }
 
-/** Returns each composition that results from restoring one lost decimal point. */
+/** A column that prints tenths even from 10 g up rarely holds a whole number. */
+function hasTenths(cells: Cell[]): boolean {
+  return FIELD_KINDS.some(([, kind]) => /^\d\d\.\d/.test(findCell(cells, kind)?.digits ?? ''));
+}
+
+/** Returns each composition with one decimal point restored and, in a column of tenths, with all. */
 function listDecimalRepairs(cells: Cell[], composition: Composition): Composition[] {
-  return FIELD_KINDS.filter(([, kind]) => mayLackDecimalPoint(cells, kind)).map(([field]) => ({
-    ...composition,
-    [field]: composition[field] / 10,
-  }));
+  const repairs = FIELD_KINDS.filter(([, kind]) => mayLackDecimalPoint(cells, kind)).map(
+    ([field]) => [field, composition[field] / 10] as const,
+  );
+  const repairSets = repairs.map((repair) => [repair]);
+  if (repairs.length > 1 && hasTenths(cells)) repairSets.push(repairs);
+  return repairSets.map((repairSet) => ({ ...composition, ...Object.fromEntries(repairSet) }));
 }
 
 function listKcalCandidates(energyCells: Cell[], format: LabelFormat): number[] {
   const energyUnit = format.hasKj && !format.hasKcal ? 'kj' : 'kcal';
   const values = energyCells
     .filter(({ unit }) => unit === energyUnit || unit === null)
-    .map(({ digits }) => Number(digits) / (energyUnit === 'kj' ? KJ_PER_KCAL : 1));
+    .map((cell) => parseEnergy(cell) / (energyUnit === 'kj' ? KJ_PER_KCAL : 1));
   return [...new Set(values)].filter((kcal) => kcal <= MAX_KCAL);
 }
 
@@ -86,7 +93,7 @@ function omitImpossibleFiber(values: ColumnValues, format: LabelFormat): ColumnV
 function isContradictedByKj(values: ColumnValues, energyCells: Cell[]): boolean {
   return energyCells
     .filter(({ unit }) => unit === 'kj')
-    .map(({ digits }) => Number(digits) / KJ_PER_KCAL)
+    .map((cell) => parseEnergy(cell) / KJ_PER_KCAL)
     .some((kcal) => matchesEnergy(kcal, values) && Math.abs(kcal - values.kcal) > 2 + 0.04 * kcal);
 }
 
@@ -107,6 +114,12 @@ export function readColumn(
   const repairedReadings = listDecimalRepairs(cells, composition)
     .flatMap(listReadings)
     .filter((values) => matchesEnergyClosely(values.kcal, values));
-  const [reading, otherReading] = literalReadings.length > 0 ? literalReadings : repairedReadings;
+  // 1.3 g read as 13 g can pass the ordinary energy check.
+  const isLiteralCertain = literalReadings.some(
+    (values) => !hasTenths(cells) || matchesEnergyClosely(values.kcal, values),
+  );
+  const [reading, otherReading] = isLiteralCertain
+    ? literalReadings
+    : [...literalReadings, ...repairedReadings];
   return reading && !otherReading && !isContradictedByKj(reading, energyCells) ? reading : null;
 }

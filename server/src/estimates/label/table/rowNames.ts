@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
-import { getHorizontalGap, getMeanHeight, type Term, type Tokens } from './tokens';
+import { getHorizontalGap, getMeanHeight, isOnNextLine, type Term, type Tokens } from './tokens';
 import type { TermKind } from './vocabulary';
 
-const HEADER_KINDS: TermKind[] = ['percentHeader', 'per100gHeader'];
+const HEADER_KINDS: TermKind[] = ['title', 'percentHeader', 'per100gHeader'];
 /** These can be the second line of a name: "Calories / per serving", "Fat / - total". */
 const CONTINUED_KINDS: Partial<Record<TermKind, TermKind[]>> = {
   perServingHeader: ['energy'],
@@ -12,13 +12,13 @@ const QUALIFIER_KINDS: TermKind[] = ['saturatedFat', 'otherNutrient'];
 /** In line heights. A term matches a word stem, so the gap includes the rest of the word. */
 const MAX_QUALIFIER_GAP = 4;
 
-function isQualifiedBy(term: Term, qualifier: Term, { amounts }: Tokens): boolean {
+function isQualifiedBy(term: Term, qualifier: Term, { amounts, percentages }: Tokens): boolean {
   if (!QUALIFIER_KINDS.includes(qualifier.kind) || qualifier.centerX >= term.left) return false;
   const isOnSameLine =
     qualifier.box === term.box ||
     (getHorizontalGap(qualifier, term) < MAX_QUALIFIER_GAP &&
       Math.abs(qualifier.centerY - term.centerY) < getMeanHeight(qualifier, term) / 3);
-  const hasAmountBetween = amounts.some(
+  const hasAmountBetween = [...amounts, ...percentages].some(
     ({ box, centerX }) =>
       (box === qualifier.box || box === term.box) &&
       centerX > qualifier.centerX &&
@@ -28,9 +28,7 @@ function isQualifiedBy(term: Term, qualifier: Term, { amounts }: Tokens): boolea
 }
 
 function isContinuedBy(name: Term, term: Term): boolean {
-  const lineOffset = (term.centerY - name.centerY) / getMeanHeight(name, term);
-  const isNextLine = lineOffset > 0.4 && lineOffset < 1.6 && getHorizontalGap(name, term) < 0.5;
-  return isNextLine && (CONTINUED_KINDS[term.kind] ?? []).includes(name.kind);
+  return isOnNextLine(name, term) && (CONTINUED_KINDS[term.kind] ?? []).includes(name.kind);
 }
 
 /** Returns the terms that name a row: no column header, and not the "Fat" of "Saturated Fat". */

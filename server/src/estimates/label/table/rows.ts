@@ -1,7 +1,14 @@
 import { memoize, minBy, sumBy } from 'es-toolkit';
 import type { TextBox } from '../ocr/ocrEngine';
 import { estimateSlope } from './slope';
-import { getHorizontalGap, getMeanHeight, type Amount, type Span, type Term } from './tokens';
+import {
+  getHorizontalGap,
+  getMeanHeight,
+  isOnNextLine,
+  type Amount,
+  type Span,
+  type Term,
+} from './tokens';
 import type { TermKind } from './vocabulary';
 
 export interface Cell extends Amount {
@@ -25,6 +32,8 @@ type SlopeGetter = (span: Span) => number;
 const MAX_ROW_DISTANCE = 0.6;
 const MAX_INLINE_GAP = 1.5;
 const COST_PER_HORIZONTAL_GAP = 0.02;
+/** Above 1, so that a single row cannot justify a shift. */
+const COST_PER_COLUMN_SHIFT = 1.1;
 const COLUMN_SHIFTS = [0, -0.15, 0.15, -0.3, 0.3, -0.45, 0.45, -0.6, 0.6];
 
 function listRowCandidates(amount: Amount, anchors: Term[], getSlope: SlopeGetter): RowCandidate[] {
@@ -52,12 +61,13 @@ function buildCell(amount: Amount, candidates: RowCandidate[], columnShift: numb
   if (!best) return { ...amount, kind: null, rowDistance: MAX_ROW_DISTANCE, isInline: false };
 
   const { anchor, horizontalGap } = best;
+  const isAnchorName = !('digits' in anchor);
   const isAdjacent = anchor.box === amount.box || horizontalGap < MAX_INLINE_GAP;
   return {
     ...amount,
     kind: anchor.kind,
     rowDistance: getRowDistance(best),
-    isInline: isAdjacent && !('digits' in anchor),
+    isInline: isAdjacent && isAnchorName,
   };
 }
 
@@ -69,9 +79,19 @@ function alignColumn(column: Amount[], anchors: Term[], getSlope: SlopeGetter): 
   }));
   const alignments = COLUMN_SHIFTS.map((shift) => {
     const cells = entries.map(({ amount, candidates }) => buildCell(amount, candidates, shift));
-    return { cells, cost: sumBy(cells, (cell) => cell.rowDistance) + 1.1 * Math.abs(shift) };
+    return {
+      cells,
+      cost: sumBy(cells, (cell) => cell.rowDistance) + COST_PER_COLUMN_SHIFT * Math.abs(shift),
+    };
   });
   return minBy(alignments, ({ cost }) => cost)?.cells ?? [];
+}
+
+/** A tabular Nutrition Facts panel can print the number alone, under "Calories". */
+function assignStackedEnergy(cell: Cell, terms: Term[]): Cell {
+  const isUnnamedNumber = cell.kind === null && cell.box.text === cell.digits;
+  const isUnderEnergy = terms.some((term) => term.kind === 'energy' && isOnNextLine(term, cell));
+  return isUnnamedNumber && isUnderEnergy ? { ...cell, kind: 'energy' } : cell;
 }
 
 /** `columns` run from left to right, and the cells of each are anchors for the next. */
@@ -81,6 +101,6 @@ export function assignRows(columns: Amount[][], terms: Term[], boxes: TextBox[])
   return columns.map((column) => {
     const cells = alignColumn(column, anchors, getSlope);
     anchors.push(...cells.flatMap(({ kind, ...cell }) => (kind ? [{ ...cell, kind }] : [])));
-    return cells;
+    return cells.map((cell) => assignStackedEnergy(cell, terms));
   });
 }

@@ -2,6 +2,11 @@ import { minBy } from 'es-toolkit';
 import type { ColumnValues } from './readColumn';
 import type { Cell } from './rows';
 
+/** Returns how far the printed `grams` can be from the exact value. */
+function getRoundingG(grams: number): number {
+  return Number.isInteger(grams) ? 0.5 : 0.1;
+}
+
 /** Counts the macronutrients whose ratio between the columns differs from that of the energy. */
 export function countDisproportionateValues(serving: ColumnValues, per100g: ColumnValues): number {
   // Both energies are rounded to whole kcal.
@@ -10,7 +15,6 @@ export function countDisproportionateValues(serving: ColumnValues, per100g: Colu
   return (['proteinG', 'carbsG', 'fatG'] as const).filter((field) => {
     // "<0.5 g" can stand in both columns.
     if (serving[field] === 0.5 && per100g[field] * minRatio <= 0.5) return false;
-    const getRoundingG = (grams: number): number => (Number.isInteger(grams) ? 0.5 : 0.1);
     const minG = (per100g[field] - getRoundingG(per100g[field])) * minRatio * 0.97;
     const maxG = (per100g[field] + getRoundingG(per100g[field])) * maxRatio * 1.03;
     const roundingG = getRoundingG(serving[field]);

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { TextBox } from '../ocr/ocrEngine';
 import { findQuantities, type Quantity } from './quantities';
 import { findTerms, normalizeText, type TermKind, type TextRange } from './vocabulary';
@@ -18,6 +19,7 @@ export interface Tokens {
   terms: Term[];
   /** Excludes percentages. */
   amounts: Amount[];
+  percentages: Amount[];
 }
 
 const MIN_AMOUNT_CONFIDENCE = 0.6;
@@ -43,15 +45,18 @@ function tokenizeBox(box: TextBox): Tokens {
   // Blanking the terms separates "fatog" into a term and "og".
   const quantities =
     box.confidence >= MIN_AMOUNT_CONFIDENCE ? findQuantities(terms.reduce(blankRange, text)) : [];
+  const [percentages, amounts] = partition(
+    quantities.map(({ digits, unit, ...range }) => ({
+      digits,
+      unit,
+      ...locateRange(box, text.length, range),
+    })),
+    ({ unit }) => unit === 'percent',
+  );
   return {
     terms: terms.map(({ kind, ...range }) => ({ kind, ...locateRange(box, text.length, range) })),
-    amounts: quantities
-      .filter(({ unit }) => unit !== 'percent')
-      .map(({ digits, unit, ...range }) => ({
-        digits,
-        unit,
-        ...locateRange(box, text.length, range),
-      })),
+    amounts,
+    percentages,
   };
 }
 
@@ -60,11 +65,17 @@ export function tokenizeBoxes(boxes: TextBox[]): Tokens {
   return {
     terms: tokens.flatMap(({ terms }) => terms),
     amounts: tokens.flatMap(({ amounts }) => amounts),
+    percentages: tokens.flatMap(({ percentages }) => percentages),
   };
 }
 
 export function getMeanHeight(first: Span, second: Span): number {
   return (first.box.height + second.box.height) / 2;
+}
+
+export function isOnNextLine(upper: Span, lower: Span): boolean {
+  const lineOffset = (lower.centerY - upper.centerY) / getMeanHeight(upper, lower);
+  return lineOffset > 0.4 && lineOffset < 1.6 && getHorizontalGap(upper, lower) < 0.5;
 }
 
 /** Returns the gap in line heights. It is negative if the spans overlap horizontally. */

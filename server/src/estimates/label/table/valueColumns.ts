@@ -1,6 +1,7 @@
 import { minBy, sortBy } from 'es-toolkit';
+import { parseEnergy } from './quantities';
 import type { Cell } from './rows';
-import { getHorizontalGap, type Span } from './tokens';
+import { getHorizontalGap, type Span, type Term } from './tokens';
 import { MACRONUTRIENTS } from './vocabulary';
 
 /** The values for one amount of food. */
@@ -15,6 +16,8 @@ export interface ValueColumn {
 /** In line heights. */
 const MAX_COLUMN_GAP = 2.5;
 const MAX_ENERGY_DISTANCE = 6;
+/** The daily diets in the footnote of a Nutrition Facts panel. */
+const REFERENCE_KCALS = [2000, 2500];
 
 function isMacronutrient(cell: Cell): boolean {
   return MACRONUTRIENTS.some((kind) => kind === cell.kind);
@@ -44,6 +47,21 @@ function getEnergySpan(cell: Cell, energyCells: Cell[]): Span {
   };
 }
 
+/** Calories can be printed over the % Daily Value, nearer to the next column, so order comes first. */
+function findEnergyColumn(
+  columns: ValueColumn[],
+  cell: Cell,
+  energyCells: Cell[],
+): ValueColumn | undefined {
+  const row = energyCells.filter(
+    ({ box, digits, centerY }) =>
+      box.text === digits && Math.abs(centerY - cell.centerY) < box.height / 2,
+  );
+  return row.length > 1 && row.length === columns.length && row.includes(cell)
+    ? columns[sortBy(row, ['centerX']).indexOf(cell)]
+    : findColumnAt(columns, getEnergySpan(cell, energyCells));
+}
+
 /** Returns the columns that hold at least two macronutrients, from left to right. */
 export function findTableColumns(cellColumns: Cell[][]): ValueColumn[] {
   const columns = cellColumns.flatMap((cells): ValueColumn[] => {
@@ -56,21 +74,37 @@ export function findTableColumns(cellColumns: Cell[][]): ValueColumn[] {
     ...column,
     energyCells: energyCells.filter(
       (cell) =>
-        findColumnAt(columns, getEnergySpan(cell, energyCells)) === column &&
+        findEnergyColumn(columns, cell, energyCells) === column &&
         Math.abs(cell.centerY - column.topCell.centerY) < MAX_ENERGY_DISTANCE * cell.box.height,
     ),
   }));
 }
 
+/** Text above the panel's title is advertising, such as "5g protein 6g sugar". */
+function omitCellsAboveTitle(cells: Cell[], terms: Term[]): Cell[] {
+  const title = minBy(
+    terms.filter(({ kind }) => kind === 'title'),
+    ({ centerY }) => centerY,
+  );
+  if (!title) return cells;
+  return cells.filter(({ centerX, centerY }) => {
+    const titleY = title.centerY + (centerX - title.centerX) * Math.sin(title.box.angle);
+    return centerY > titleY - title.box.height;
+  });
+}
+
 /** Returns the values of a label that prints each one right after its name, or null. */
-export function findInlineColumn(allCells: Cell[]): ValueColumn | null {
-  const sortedCells = sortBy(allCells, ['centerY']);
+export function findInlineColumn(allCells: Cell[], terms: Term[]): ValueColumn | null {
+  const sortedCells = sortBy(omitCellsAboveTitle(allCells, terms), ['centerY']);
   // Requiring "g", or a digit misread for it, skips the footnote "Fat 9 • Carbohydrate 4 • Protein 4".
   const cells = sortedCells.filter(
     ({ isInline, unit, digits }) => isInline && (unit === 'g' || /\d[89]$/.test(digits)),
   );
   const topCell = cells.find(isMacronutrient);
-  const topEnergyCell = sortedCells.find((cell) => cell.kind === 'energy' && isEnergy(cell));
+  const topEnergyCell = sortedCells.find(
+    (cell) =>
+      cell.kind === 'energy' && isEnergy(cell) && !REFERENCE_KCALS.includes(parseEnergy(cell)),
+  );
   const isComplete = MACRONUTRIENTS.every((kind) => cells.some((cell) => cell.kind === kind));
   if (!topCell || !topEnergyCell || !isComplete) return null;
 

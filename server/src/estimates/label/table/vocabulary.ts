@@ -10,16 +10,21 @@ export type TermKind =
   | 'otherNutrient'
   | 'total'
   | 'servingSize'
+  | 'netWeight'
+  | 'title'
   | 'percentHeader'
   | 'per100gHeader'
   | 'perServingHeader';
 
-/** Returns a pattern for `word` with at most one inner letter misread, doubled or dropped. */
+/**
+ * Returns a pattern for `word` with at most one inner letter misread, doubled or dropped.
+ * An "i" that is read as "l" is so common that it does not count.
+ */
 function allowOneError(word: string): string {
   const variants = [...word.slice(1, -1)].map(
     (_, index) => `${word.slice(0, index + 1)}[a-z01]{0,2}${word.slice(index + 2)}`,
   );
-  return `(?:${[word, ...variants].join('|')})`;
+  return `(?:${[word, ...variants].join('|').replaceAll('i', '[il]')})`;
 }
 
 /**
@@ -79,9 +84,11 @@ const TERM_PATTERNS: [TermKind, string[]][] = [
     ],
   ],
   ['total', ['^\\W*total\\W*$']],
-  ['percentHeader', ['(?<=%\\)? ?)(?:[rg]da|ri|dv|vd|di)']],
+  ['percentHeader', ['(?<=%\\)? ?)(?:[rg]da|ri|dv|vd|di|daily ?val)']],
   ['per100gHeader', ['(?:per|pro|pour|por|para|je|na|/) ?[1il][0o]{2} ?(?:[gq9]|m[l1i]?|$)']],
   ['servingSize', ['erv(?:ing|e|\\.)? ?siz?e|serving ?[=:]|^(?:per|pour|par)(?= ?\\d)']],
+  ['netWeight', ['\\bnet ?(?:wt|weight|q|content)|poids ?net']],
+  ['title', ['^nutrition ?facts']],
   ['perServingHeader', ['(?:per|/) ?serv|por[tcz]i?[oae]']],
 ];
 
