@@ -17,7 +17,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 300_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: '50%',
   use: {
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 20_000,
