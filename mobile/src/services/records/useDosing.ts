@@ -2,11 +2,11 @@ import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
 import { listDoseEntries, type DoseEntry } from '@weektide/core/medication/doseEntries';
 import { getNextDoseDate } from '@weektide/core/medication/nextDose';
 import type { Dose, MedicationPlan } from '@weektide/core/records/medication';
-import { useCallback } from 'react';
 import type { RecordReader } from '@/db/recordReader';
 import { useLocale } from '../calendar/calendarContext';
+import { useSession } from '../session/sessionContext';
 import { requirePlanRecord } from './usePlan';
-import { useRecordQuery } from './useRecords';
+import { useRecordVersion } from './useRecords';
 
 /** Five rotations of the six sites. A site absent from this many doses counts as unused. */
 const RECENT_DOSE_COUNT = 30;
@@ -47,10 +47,20 @@ export function readDosing(records: RecordReader, timeZone: string): Dosing {
   };
 }
 
+const cachesByReader = new WeakMap<RecordReader, { key: string; dosing: Dosing }>();
+
+/** Several mounted components need the dosing, and share one read per `version`. */
+function readCachedDosing(records: RecordReader, version: number, timeZone: string): Dosing {
+  const key = `${version} ${timeZone}`;
+  const cache = cachesByReader.get(records);
+  if (cache?.key === key) return cache.dosing;
+
+  const dosing = readDosing(records, timeZone);
+  cachesByReader.set(records, { key, dosing });
+  return dosing;
+}
+
 export function useDosing(): Dosing {
-  const { timeZone } = useLocale();
-  return useRecordQuery(
-    DOSING_TYPES,
-    useCallback((records) => readDosing(records, timeZone), [timeZone]),
-  );
+  const { records } = useSession().database;
+  return readCachedDosing(records, useRecordVersion(DOSING_TYPES), useLocale().timeZone);
 }

@@ -9,15 +9,19 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { RecordReader } from '@/db/recordReader';
 import { useSession } from '../session/sessionContext';
 
+/** Returns a number that changes whenever a record of `types` does. */
+export function useRecordVersion(types: readonly RecordType[]): number {
+  const { changeTracker } = useSession().database;
+  return useSyncExternalStore(changeTracker.subscribe, () => changeTracker.getVersion(types));
+}
+
 /** Runs `query` during render, and again when it or a record of `types` changes. Memoize `query`. */
 export function useRecordQuery<Result>(
   types: readonly RecordType[],
   query: (records: RecordReader) => Result,
 ): Result {
-  const { records, changeTracker } = useSession().database;
-  const version = useSyncExternalStore(changeTracker.subscribe, () =>
-    changeTracker.getVersion(types),
-  );
+  const { records } = useSession().database;
+  const version = useRecordVersion(types);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `version` stands for the rows that `query` reads.
   return useMemo(() => query(records), [query, records, version]);
 }
