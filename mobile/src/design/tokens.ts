@@ -27,3 +27,6 @@ export const FIXED_LAYOUT_FONT_SCALE = 1.2;
 
 /** The font scale limit for a title that does not scroll. */
 export const HEADER_FONT_SCALE = 1.4;
+
+/** The padding that lets the last card of a screen scroll above a toast. */
+export const TOAST_CLEARANCE = 80;

@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../tokens';
+import { spacing, TOAST_CLEARANCE } from '../tokens';
 import { HeroBackground } from './HeroBackground';
 import { LightStatusBar } from './LightStatusBar';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
-
-/** Lets the last card of a tab scroll above a toast. */
-const TOAST_CLEARANCE = 88;
 
 interface HeroScreenProps extends ScreenFrameProps {
   /** Shown on the hero color, above the cards. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../tokens';
+import { spacing, TOAST_CLEARANCE } from '../tokens';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -33,6 +33,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  scrollContent: { paddingBottom: spacing.xxl },
+  scrollContent: { paddingBottom: TOAST_CLEARANCE },
   fixedContent: { flex: 1 },
 });

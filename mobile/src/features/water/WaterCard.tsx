@@ -12,6 +12,8 @@ import { useServices } from '@/services/services';
 import { useSaveChanges } from '../shared/useSaveChanges';
 import { useWaterProgress } from './useWaterSummary';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function WaterCard({ date }: { date: CalendarDate }): ReactElement {
   const { createId } = useServices();
   const { formatWater, getWaterParts } = useFormatter();
@@ -32,7 +34,7 @@ export function WaterCard({ date }: { date: CalendarDate }): ReactElement {
     <MetricCard
       artwork={<WaterGlass fraction={totalMl / targetMl} />}
       parts={getWaterParts(totalMl, waterUnit)}
-      caption={`Water · goal ${formatWater(targetMl, waterUnit)}`}
+      caption={`Water · goal ${formatWater(targetMl, waterUnit).replaceAll(' ', NO_BREAK_SPACE)}`}
       accessibilityLabel={`Water: ${formatWater(totalMl, waterUnit)} of ${formatWater(targetMl, waterUnit)}`}
       onPress={() => router.navigate('/log/water')}
     >
