@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
-import { NativeDateTimePicker } from './features/shared/NativeDateTimePicker';
+import { NativeDateTimePicker } from './features/common/NativeDateTimePicker';
 import type { StoreClient } from './services/billing/storeClient';
 import { createExpoCameraServices } from './services/camera/expoCameraServices';
 import { subscribeToForeground } from './services/device/appState';

@@ -10,7 +10,7 @@ import { useTheme } from '@/design/theme';
 import { useAnnouncement } from '@/design/useAnnouncement';
 import { useEntitlement } from '@/services/account/useAccount';
 import { useBilling } from '@/services/billing/useBilling';
-import { LegalLinks } from '../shared/LegalLinks';
+import { LegalLinks } from '../common/LegalLinks';
 import { AccessOptionRow } from './AccessOptionRow';
 import { buildPlanOptions, TRIAL_OPTION, type AccessOption } from './accessOptions';
 import { PaywallHero } from './PaywallHero';

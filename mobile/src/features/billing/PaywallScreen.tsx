@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/design/components/Card';
 import { HeroScreen } from '@/design/components/HeroScreen';
 import { useEntitlement } from '@/services/account/useAccount';
-import { LegalLinks } from '../shared/LegalLinks';
+import { LegalLinks } from '../common/LegalLinks';
 import { CheckoutScreen } from './CheckoutScreen';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
 import { PaywallHero } from './PaywallHero';

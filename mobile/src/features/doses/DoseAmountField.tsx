@@ -6,7 +6,7 @@ import { FieldError } from '@/design/components/FieldError';
 import { Row } from '@/design/components/Row';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../shared/useDraft';
+import { formatFieldNumber } from '../common/useDraft';
 
 interface DoseAmountFieldProps {
   productId: string | null;

@@ -15,7 +15,7 @@ import { spacing } from '@/design/tokens';
 import { useEntitlement } from '@/services/account/useAccount';
 import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useDosing, type Dosing } from '@/services/records/useDosing';
-import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
 import { getCountdownText } from './countdownText';
 import { openSchedule } from './doseRoutes';
 import { formatMedication } from './doseText';

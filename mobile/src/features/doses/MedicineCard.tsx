@@ -4,7 +4,7 @@ import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { TextLink } from '@/design/components/TextLink';
 import type { Regimen } from '../plan/medicationDraft';
-import type { DraftProps } from '../shared/useDraft';
+import type { DraftProps } from '../common/useDraft';
 import { DoseAmountField } from './DoseAmountField';
 
 interface MedicineCardProps extends DraftProps<{ regimen: Regimen; doseText: string }> {

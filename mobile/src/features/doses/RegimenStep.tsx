@@ -4,7 +4,7 @@ import { Button } from '@/design/components/Button';
 import { Screen } from '@/design/components/Screen';
 import type { Regimen } from '../plan/medicationDraft';
 import { RegimenPicker } from '../plan/RegimenPicker';
-import { useAndroidBack } from '../shared/useAndroidBack';
+import { useAndroidBack } from '../common/useAndroidBack';
 
 interface RegimenStepProps {
   initialRegimen: Regimen;

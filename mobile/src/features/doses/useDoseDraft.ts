@@ -11,7 +11,7 @@ import { useLocale } from '@/services/calendar/calendarContext';
 import { readDosing, type Dosing } from '@/services/records/useDosing';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
-import { formatFieldNumber, useDraft } from '../shared/useDraft';
+import { formatFieldNumber, useDraft } from '../common/useDraft';
 import { parseDoseDraft, type DoseDraft } from './doseDraft';
 import { buildPlannedDose } from './plannedDose';
 

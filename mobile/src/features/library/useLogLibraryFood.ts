@@ -4,7 +4,7 @@ import type { Meal, MealSlot } from '@weektide/core/records/food';
 import { useRef } from 'react';
 import { useFormatter, useSelectedDate, useToday } from '@/services/calendar/calendarContext';
 import { useServices } from '@/services/services';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/design/components/Button';
 import { EmptyState } from '@/design/components/EmptyState';
 import { openDoseFormForToday } from '../doses/doseRoutes';
-import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
 
 export function EmptyHistory({ form }: { form: DoseForm }): ReactElement {
   return (

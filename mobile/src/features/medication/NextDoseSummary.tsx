@@ -13,7 +13,7 @@ import type { Dosing } from '@/services/records/useDosing';
 import { getCountdownText } from '../doses/countdownText';
 import { formatMedication } from '../doses/doseText';
 import { useRemainingSupply } from '../doses/useRemainingSupply';
-import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
 import { CountdownRing, IconRing } from './CountdownRing';
 
 /** Fits "Wednesday," at a font scale of 1. With less width, the texts move below the ring. */

@@ -12,7 +12,7 @@ import { useDosing } from '@/services/records/useDosing';
 import { useSingleton } from '@/services/records/useRecords';
 import { MedicineCard } from '../doses/MedicineCard';
 import { RegimenStep } from '../doses/RegimenStep';
-import type { DraftProps } from '../shared/useDraft';
+import type { DraftProps } from '../common/useDraft';
 import { DatePickerRow } from './DatePickerRow';
 import { usePlanChangeForm, type PlanChangeDraft } from './usePlanChangeForm';
 

@@ -12,7 +12,7 @@ import { Row } from '@/design/components/Row';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import type { Dosing } from '@/services/records/useDosing';
 import { formatMedication } from '../doses/doseText';
-import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
 
 /** The current plan, and the earlier ones, newest first. */
 export function PlansCard({ dosing: { plan, plans } }: { dosing: Dosing }): ReactElement {

@@ -12,7 +12,7 @@ import { Screen } from '@/design/components/Screen';
 import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useDosing, type Dosing } from '@/services/records/useDosing';
 import { useServices } from '@/services/services';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 import { DatePickerRow } from './DatePickerRow';
 import { NextDoseSummary } from './NextDoseSummary';
 

@@ -15,9 +15,9 @@ import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useDosing } from '@/services/records/useDosing';
 import { useServices } from '@/services/services';
 import { useRemainingSupply } from '../doses/useRemainingSupply';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { useDraft } from '../shared/useDraft';
-import { useSaveAndClose } from '../shared/useSaveChanges';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useDraft } from '../common/useDraft';
+import { useSaveAndClose } from '../common/useSaveChanges';
 import { DatePickerRow } from './DatePickerRow';
 
 const COUNT_ERROR = `Enter a whole number from ${SUPPLY_DOSE_COUNT_RANGE.min} to ${SUPPLY_DOSE_COUNT_RANGE.max}.`;

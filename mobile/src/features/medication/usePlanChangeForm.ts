@@ -13,9 +13,9 @@ import { useServices } from '@/services/services';
 import { formatMedication } from '../doses/doseText';
 import { useConfirmDoseWarnings } from '../doses/useConfirmDoseWarnings';
 import { parseMedicationDraft, type Regimen } from '../plan/medicationDraft';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { formatFieldNumber, useDraft, type DraftErrors, type DraftProps } from '../shared/useDraft';
-import { useSaveAndClose } from '../shared/useSaveChanges';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { formatFieldNumber, useDraft, type DraftErrors, type DraftProps } from '../common/useDraft';
+import { useSaveAndClose } from '../common/useSaveChanges';
 
 export interface PlanChangeDraft {
   regimen: Regimen;

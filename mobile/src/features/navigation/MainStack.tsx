@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTheme } from '@/design/theme';
 import { PhotoUploader } from '../photos/PhotoUploader';
 import { ReminderScheduler } from '../reminders/ReminderScheduler';
-import { renderGatedScreen } from '../shared/loggingGate';
+import { renderGatedScreen } from '../common/loggingGate';
 import { getScreenOptions } from './screenOptions';
 
 export function MainStack(): ReactElement {

@@ -12,8 +12,8 @@ import { Touchable } from '@/design/components/Touchable';
 import { useTheme } from '@/design/theme';
 import { FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '@/design/tokens';
 import { useDosing } from '@/services/records/useDosing';
-import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
-import { useLoggingGate } from '../shared/loggingGate';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
+import { useLoggingGate } from '../common/loggingGate';
 
 interface TabButtonProps extends BottomTabBarProps {
   routeName: string;

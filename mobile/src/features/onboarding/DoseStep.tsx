@@ -9,8 +9,8 @@ import { RadioRow } from '@/design/components/RadioRow';
 import { Row } from '@/design/components/Row';
 import { useToday } from '@/services/calendar/calendarContext';
 import { DoseAmountField } from '../doses/DoseAmountField';
-import { DateChip, TimeChip } from '../shared/DateChip';
-import type { DraftProps } from '../shared/useDraft';
+import { DateChip, TimeChip } from '../common/DateChip';
+import type { DraftProps } from '../common/useDraft';
 import type { OnboardingDraft } from './onboardingDraft';
 
 function LastDoseFields({ draft, errors, onChange }: DraftProps<OnboardingDraft>): ReactElement {

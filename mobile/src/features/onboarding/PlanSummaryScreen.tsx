@@ -8,8 +8,8 @@ import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
 import { ProjectionCard } from '../plan/ProjectionCard';
 import { TargetsCard } from '../plan/TargetsCard';
-import { openAllOffers } from '../shared/offers';
-import { useUngatedWrite } from '../shared/useSaveChanges';
+import { openAllOffers } from '../common/offers';
+import { useUngatedWrite } from '../common/useSaveChanges';
 import { buildOnboardingChanges, type OnboardingAnswers } from './onboardingDraft';
 
 interface PlanSummaryScreenProps {

@@ -17,7 +17,7 @@ import { FUTURE_DOSE_ERROR } from '../doses/doseValidation';
 import { EMPTY_MEASUREMENT } from '../plan/measurementText';
 import { parseMedicationDraft, type MedicationDraft } from '../plan/medicationDraft';
 import { parseProfileDraft, type ParsedProfile, type ProfileDraft } from '../plan/profileDraft';
-import type { DraftErrors } from '../shared/useDraft';
+import type { DraftErrors } from '../common/useDraft';
 
 export interface OnboardingDraft extends MedicationDraft, ProfileDraft {
   /** Null until the user answers. */

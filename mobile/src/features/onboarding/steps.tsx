@@ -12,8 +12,8 @@ import { BodyFields } from '../plan/BodyFields';
 import { parseMedicationDraft } from '../plan/medicationDraft';
 import { RegimenPicker } from '../plan/RegimenPicker';
 import { StartFields, WeightFields } from '../plan/WeightFields';
-import { WaterUnitControl } from '../shared/UnitControls';
-import type { DraftProps } from '../shared/useDraft';
+import { WaterUnitControl } from '../common/UnitControls';
+import type { DraftProps } from '../common/useDraft';
 import { DoseStep } from './DoseStep';
 import type { OnboardingDraft } from './onboardingDraft';
 

@@ -6,7 +6,7 @@ import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { FieldError } from '@/design/components/FieldError';
 import { RadioRow } from '@/design/components/RadioRow';
-import type { DraftProps } from '../shared/useDraft';
+import type { DraftProps } from '../common/useDraft';
 import type { ProfileDraft } from './profileDraft';
 
 const ACTIVITY_OPTIONS = [

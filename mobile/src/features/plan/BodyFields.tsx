@@ -5,7 +5,7 @@ import { FieldError } from '@/design/components/FieldError';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
 import { TextField } from '@/design/components/TextField';
 import { useLocale } from '@/services/calendar/calendarContext';
-import type { DraftProps } from '../shared/useDraft';
+import type { DraftProps } from '../common/useDraft';
 import { MeasurementField } from './MeasurementField';
 import { buildHeightText, parseHeightCm, type HeightUnit } from './measurementText';
 import type { ProfileDraft } from './profileDraft';

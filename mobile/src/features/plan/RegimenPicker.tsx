@@ -9,7 +9,7 @@ import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { RadioRow } from '@/design/components/RadioRow';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
-import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
 import type { Regimen } from './medicationDraft';
 
 const FORM_OPTIONS = [

@@ -7,7 +7,7 @@ import {
   POUNDS_PER_STONE,
   splitIntoStoneAndPounds,
 } from '@weektide/core/units/weight';
-import { formatFieldNumber } from '../shared/useDraft';
+import { formatFieldNumber } from '../common/useDraft';
 
 export type HeightUnit = 'cm' | 'ft';
 

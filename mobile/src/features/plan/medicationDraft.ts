@@ -1,6 +1,6 @@
 import type { Medication, MedicationPlan } from '@weektide/core/records/medication';
 import { DOSE_AMOUNT_ERROR, parseDoseMg } from '../doses/doseValidation';
-import type { DraftErrors } from '../shared/useDraft';
+import type { DraftErrors } from '../common/useDraft';
 
 export type Regimen = Pick<MedicationPlan, 'drug' | 'productId' | 'form' | 'intervalDays'>;
 

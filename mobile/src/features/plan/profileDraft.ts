@@ -4,7 +4,7 @@ import { calculateBmi, MINIMUM_GOAL_BMI } from '@weektide/core/plan/bmi';
 import { MINIMUM_AGE_YEARS } from '@weektide/core/plan/targets';
 import { HEIGHT_CM_RANGE, isInRange, WEIGHT_KG_RANGE } from '@weektide/core/records/limits';
 import type { Activity, Profile, Sex, WeightUnit } from '@weektide/core/records/profile';
-import type { DraftErrors } from '../shared/useDraft';
+import type { DraftErrors } from '../common/useDraft';
 import {
   parseHeightCm,
   parseWeightKg,

@@ -3,7 +3,7 @@ import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useProfile, useTargets } from '@/services/records/usePlan';
 import { useServices } from '@/services/services';
 import { useBuildTargetChanges } from '../settings/useBuildTargetChanges';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 
 /** The returned function recalculates the targets from today. It asks before replacing typed ones. */
 export function useSetMaintenance(weightKg: number): (isMaintaining: boolean) => Promise<void> {

@@ -3,7 +3,7 @@ import { Card } from '@/design/components/Card';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
 import { SwitchRow } from '@/design/components/SwitchRow';
 import { useDosing } from '@/services/records/useDosing';
-import { DOSE_FORM_ICONS } from '../shared/doseFormIcons';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
 import { ReminderTimes } from './ReminderTimes';
 import { useReminder } from './useReminder';
 

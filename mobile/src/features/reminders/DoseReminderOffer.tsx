@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useNotificationPermission } from '@/services/notifications/useNotificationPermission';
 import { useRecord } from '@/services/records/useRecords';
-import { OneTimeOffer } from '../shared/OneTimeOffer';
+import { OneTimeOffer } from '../common/OneTimeOffer';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 import { useReminder } from './useReminder';
 

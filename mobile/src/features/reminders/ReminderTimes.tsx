@@ -9,7 +9,7 @@ import { Button } from '@/design/components/Button';
 import { IconButton } from '@/design/components/IconButton';
 import { Row } from '@/design/components/Row';
 import { useFormatter } from '@/services/calendar/calendarContext';
-import { TimeChip } from '../shared/DateChip';
+import { TimeChip } from '../common/DateChip';
 import type { ReminderEditor } from './useReminder';
 
 interface ReminderTimesProps extends ReminderEditor {

@@ -2,7 +2,7 @@ import type { Reminder, ReminderType } from '@weektide/core/records/reminder';
 import { buildDefaultReminder } from '@weektide/core/reminders/reminderDefaults';
 import { useRequestNotificationPermission } from '@/services/notifications/useNotificationPermission';
 import { useRecord } from '@/services/records/useRecords';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 
 export interface ReminderEditor {
   reminder: Reminder;

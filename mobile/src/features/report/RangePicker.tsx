@@ -4,7 +4,7 @@ import { Caption } from '@/design/components/Caption';
 import { Row } from '@/design/components/Row';
 import { SegmentedControl, type SegmentOption } from '@/design/components/SegmentedControl';
 import { useToday } from '@/services/calendar/calendarContext';
-import { DateChip } from '../shared/DateChip';
+import { DateChip } from '../common/DateChip';
 import type { RangePreset, ReportRange } from './useReportRange';
 
 const PRESET_OPTIONS: SegmentOption<RangePreset>[] = [

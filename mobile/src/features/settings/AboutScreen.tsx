@@ -13,7 +13,7 @@ import { Logo } from '@/design/components/Logo';
 import { Screen } from '@/design/components/Screen';
 import { TextLink } from '@/design/components/TextLink';
 import { useServices } from '@/services/services';
-import { LegalLinks } from '../shared/LegalLinks';
+import { LegalLinks } from '../common/LegalLinks';
 import { CREDITS, FORMULAS, type AboutEntry } from './aboutEntries';
 
 function EntriesCard({ title, entries }: { title: string; entries: AboutEntry[] }): ReactElement {

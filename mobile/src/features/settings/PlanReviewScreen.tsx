@@ -11,7 +11,7 @@ import { usePreferences, useTargets } from '@/services/records/usePlan';
 import type { ParsedProfile } from '../plan/profileDraft';
 import { ProjectionCard } from '../plan/ProjectionCard';
 import { TargetsCard } from '../plan/TargetsCard';
-import { useAndroidBack } from '../shared/useAndroidBack';
+import { useAndroidBack } from '../common/useAndroidBack';
 import { usePlanReview } from './usePlanReview';
 
 interface PlanReviewScreenProps {

@@ -11,7 +11,7 @@ import { spacing } from '@/design/tokens';
 import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { usePreferences, useTargets } from '@/services/records/usePlan';
 import { TargetsCard } from '../plan/TargetsCard';
-import { useSaveAndClose } from '../shared/useSaveChanges';
+import { useSaveAndClose } from '../common/useSaveChanges';
 import { useBuildTargetChanges } from './useBuildTargetChanges';
 import { useStoredPlan } from './useStoredPlan';
 import { useTargetsForm } from './useTargetsForm';

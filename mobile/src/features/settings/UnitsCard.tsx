@@ -5,8 +5,8 @@ import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { Row } from '@/design/components/Row';
 import { usePreferences } from '@/services/records/usePlan';
-import { WaterUnitControl, WeightUnitControl } from '../shared/UnitControls';
-import { useSetUnits } from '../shared/useSetUnits';
+import { WaterUnitControl, WeightUnitControl } from '../common/UnitControls';
+import { useSetUnits } from '../common/useSetUnits';
 
 function UnitRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (

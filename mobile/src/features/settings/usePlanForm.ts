@@ -3,8 +3,8 @@ import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarC
 import { usePreferences } from '@/services/records/usePlan';
 import { buildHeightText, buildWeightText } from '../plan/measurementText';
 import { parseProfileDraft, type ParsedProfile, type ProfileDraft } from '../plan/profileDraft';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import type { DraftProps } from '../shared/useDraft';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import type { DraftProps } from '../common/useDraft';
 import { useStoredPlan } from './useStoredPlan';
 
 /** The fields that the user changed. The others show, and save, their stored values. */

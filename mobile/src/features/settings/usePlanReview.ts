@@ -7,7 +7,7 @@ import { useEntitlement } from '@/services/account/useAccount';
 import { useToday } from '@/services/calendar/calendarContext';
 import { useTargets } from '@/services/records/usePlan';
 import type { ParsedProfile } from '../plan/profileDraft';
-import { useSaveAndClose } from '../shared/useSaveChanges';
+import { useSaveAndClose } from '../common/useSaveChanges';
 import { useBuildTargetChanges } from './useBuildTargetChanges';
 import { useStoredPlan } from './useStoredPlan';
 

@@ -7,8 +7,8 @@ import { convertFromMl, convertToMl } from '@weektide/core/units/water';
 import type { ColorName } from '@/design/theme';
 import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarContext';
 import { usePreferences, useTargets } from '@/services/records/usePlan';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
-import { formatFieldNumber, useDraft } from '../shared/useDraft';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { formatFieldNumber, useDraft } from '../common/useDraft';
 
 type TargetName = keyof DailyTargets;
 

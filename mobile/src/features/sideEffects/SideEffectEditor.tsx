@@ -13,7 +13,7 @@ import { SegmentedControl } from '@/design/components/SegmentedControl';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import { useSession } from '@/services/session/sessionContext';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 import { MoveButton } from './MoveButton';
 import { StrongSymptomNote } from './StrongSymptomNote';
 

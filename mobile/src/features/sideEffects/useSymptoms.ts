@@ -8,7 +8,7 @@ import {
 } from '@weektide/core/symptoms/symptoms';
 import { useLatestRecords, useRecordsOnDate } from '@/services/records/useRecords';
 import { useSession } from '@/services/session/sessionContext';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 
 /** A symptom of the user's own keeps its chip while it is among this many latest entries. */
 const RECENT_ENTRY_COUNT = 30;

@@ -9,7 +9,7 @@ import { Screen } from '@/design/components/Screen';
 import { TextField } from '@/design/components/TextField';
 import { useSetToast } from '@/design/toast/ToastProvider';
 import { useSessionManager } from '@/services/session/sessionContext';
-import { useAndroidBack } from '../shared/useAndroidBack';
+import { useAndroidBack } from '../common/useAndroidBack';
 import { getSignInErrorMessage } from './signInErrorMessage';
 
 export function CodeScreen({ email, onBack }: { email: string; onBack: () => void }): ReactElement {

@@ -17,7 +17,7 @@ import { Logo } from '@/design/components/Logo';
 import { TextField } from '@/design/components/TextField';
 import { spacing } from '@/design/tokens';
 import { useSessionManager } from '@/services/session/sessionContext';
-import { LegalLinks } from '../shared/LegalLinks';
+import { LegalLinks } from '../common/LegalLinks';
 import { getSignInErrorMessage } from './signInErrorMessage';
 
 function WelcomeHero(): ReactElement {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
-import { OneTimeOffer } from '../shared/OneTimeOffer';
+import { OneTimeOffer } from '../common/OneTimeOffer';
 
 export function ImportOffer(): ReactElement {
   return (

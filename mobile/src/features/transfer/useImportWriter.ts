@@ -9,7 +9,7 @@ import { useSetToast } from '@/design/toast/ToastProvider';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 import { formatEntryCount } from './entryText';
 import { listNewRecords } from './recordQueries';
 import { useExclusiveTask } from './useExclusiveTask';

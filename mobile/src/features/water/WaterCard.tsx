@@ -9,7 +9,7 @@ import { WaterGlass } from '@/design/components/WaterGlass';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import { usePreferences } from '@/services/records/usePlan';
 import { useServices } from '@/services/services';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 import { useWaterProgress } from './useWaterSummary';
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -8,11 +8,11 @@ import { useCloseScreen } from '@/design/useCloseScreen';
 import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarContext';
 import { usePreferences } from '@/services/records/usePlan';
 import { useServices } from '@/services/services';
-import { DateChip } from '../shared/DateChip';
-import { SavedEntryButtons } from '../shared/SavedEntryButtons';
-import { SavedStatus } from '../shared/SavedStatus';
-import { WeightUnitControl } from '../shared/UnitControls';
-import { useSetUnits } from '../shared/useSetUnits';
+import { DateChip } from '../common/DateChip';
+import { SavedEntryButtons } from '../common/SavedEntryButtons';
+import { SavedStatus } from '../common/SavedStatus';
+import { WeightUnitControl } from '../common/UnitControls';
+import { useSetUnits } from '../common/useSetUnits';
 import { useWeighIn } from './useWeighIn';
 import { buildWeightScale, getRulerUnit } from './weightScale';
 

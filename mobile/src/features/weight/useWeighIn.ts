@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFormatter, useSelectedDate } from '@/services/calendar/calendarContext';
 import { usePreferences, useProfile } from '@/services/records/usePlan';
 import { useSession } from '@/services/session/sessionContext';
-import { useSaveChanges } from '../shared/useSaveChanges';
+import { useSaveChanges } from '../common/useSaveChanges';
 import { useLatestWeight } from './useWeightSummary';
 
 interface WeighIn extends Weight {

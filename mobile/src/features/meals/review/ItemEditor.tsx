@@ -12,7 +12,7 @@ import { Row } from '@/design/components/Row';
 import { ScrollRow } from '@/design/components/ScrollRow';
 import { TextField } from '@/design/components/TextField';
 import { useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../../shared/useDraft';
+import { formatFieldNumber } from '../../common/useDraft';
 import type { TypedGrams } from './mealDraft';
 import { Stepper } from './Stepper';
 

@@ -13,7 +13,7 @@ import { Row } from '@/design/components/Row';
 import type { ColorName } from '@/design/theme';
 import { spacing } from '@/design/tokens';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../../shared/useDraft';
+import { formatFieldNumber } from '../../common/useDraft';
 import { NutrientField } from './NutrientField';
 
 const FIELDS: Record<NutrientKey, { label: string; unit: string; color: ColorName }> = {

@@ -9,7 +9,7 @@ import { CardHeader } from '@/design/components/CardHeader';
 import { Row } from '@/design/components/Row';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../../shared/useDraft';
+import { formatFieldNumber } from '../../common/useDraft';
 import type { MealDraft, MealDraftProps, TypedGrams } from './mealDraft';
 import { Stepper } from './Stepper';
 

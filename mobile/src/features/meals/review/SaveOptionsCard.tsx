@@ -6,7 +6,7 @@ import { Divider } from '@/design/components/Divider';
 import { Row } from '@/design/components/Row';
 import { SwitchRow } from '@/design/components/SwitchRow';
 import { useToday } from '@/services/calendar/calendarContext';
-import { DateChip } from '../../shared/DateChip';
+import { DateChip } from '../../common/DateChip';
 import { hasUnmatchedBarcode, type MealDraftProps } from './mealDraft';
 
 interface SaveOptionsCardProps extends MealDraftProps {

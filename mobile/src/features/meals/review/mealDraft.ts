@@ -4,7 +4,7 @@ import { createMealAmounts, type MealAmounts } from '@weektide/core/nutrition/me
 import type { Meal, MealSlot } from '@weektide/core/records/food';
 import { MAX_NAME_LENGTH } from '@weektide/core/records/limits';
 import type { MealPhoto } from '../../photos/PhotoCard';
-import type { DraftProps } from '../../shared/useDraft';
+import type { DraftProps } from '../../common/useDraft';
 import type { MealPrefill } from '../mealRoutes';
 
 export interface TypedGrams {

@@ -9,8 +9,8 @@ import { useFormatter, useToday } from '@/services/calendar/calendarContext';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
 import type { MealPhoto } from '../../photos/PhotoCard';
-import { useLoggingGate } from '../../shared/loggingGate';
-import { useSaveChanges } from '../../shared/useSaveChanges';
+import { useLoggingGate } from '../../common/loggingGate';
+import { useSaveChanges } from '../../common/useSaveChanges';
 import { itemizeAmounts } from './draftItems';
 import type { MealDraft } from './mealDraft';
 
