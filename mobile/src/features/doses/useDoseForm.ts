@@ -5,7 +5,6 @@ import {
   getRegimenWarnings,
   type DoseWarning,
 } from '@weektide/core/medication/doseWarnings';
-import { shouldClearChosenDate } from '@weektide/core/medication/nextDose';
 import {
   buildOnboardingDoseRemoval,
   buildPlanChanges,
@@ -23,6 +22,7 @@ import type { DraftErrors, DraftProps } from '../common/useDraft';
 import { useSaveAndClose } from '../common/useSaveChanges';
 import type { DoseDraft } from './doseDraft';
 import { formatAmountAndSite } from './doseText';
+import { findSupersededSchedule, SCHEDULE_DELETION } from './supersededSchedule';
 import { DOSE_AMOUNT_ERROR, FUTURE_DOSE_ERROR } from './doseValidation';
 import { useConfirmDoseWarnings } from './useConfirmDoseWarnings';
 import { useDoseDraft } from './useDoseDraft';
@@ -44,7 +44,7 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
   const { records } = useSession().database;
   const { timeZone } = useLocale();
   const formatter = useFormatter();
-  const { plan, plans, recentEntries, lastDose, nextDoseDate } = useDosing();
+  const { plan, plans, recentEntries, nextDoseDate } = useDosing();
   const confirmWarnings = useConfirmDoseWarnings();
   const saveAndClose = useSaveAndClose();
   const { id, existing, draft, edits, dose, onChange } = useDoseDraft(existingId, initialDate);
@@ -77,13 +77,6 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
     return buildPlanChanges({ ...draft.regimen, doseMg }, date, plan, entries);
   }
 
-  function listScheduleChanges(newDose: Dose): RecordChange[] {
-    const schedule = records.getById('doseSchedule', 'doseSchedule');
-    return shouldClearChosenDate(newDose, lastDose, plan, schedule)
-      ? [{ type: 'doseSchedule', id: 'doseSchedule', payload: null }]
-      : [];
-  }
-
   function saveDose(): void {
     if (!dose) return setErrors({ doseText: DOSE_AMOUNT_ERROR });
     if (new Date(dose.takenAt) > getNow()) {
@@ -93,7 +86,7 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
     const changes: RecordChange[] = [
       ...onboardingChanges,
       ...(isPlanChanging ? listPlanChanges(dose) : []),
-      ...listScheduleChanges(dose),
+      ...(findSupersededSchedule(records, [dose], timeZone) ? [SCHEDULE_DELETION] : []),
       { type: 'dose', id, payload: dose },
     ];
     const warnings = listWarnings(dose);

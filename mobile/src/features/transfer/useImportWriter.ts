@@ -1,3 +1,5 @@
+import type { DoseSchedule } from '@weektide/core/records/medication';
+import type { RecordChange } from '@weektide/core/records/recordTypes';
 import type { LogRecord } from '@weektide/core/transfer/importTypes';
 import {
   createDigest,
@@ -6,10 +8,11 @@ import {
 } from '@weektide/core/transfer/importUndo';
 import { useState } from 'react';
 import { useSetToast } from '@/design/toast/ToastProvider';
-import { useFormatter } from '@/services/calendar/calendarContext';
+import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
 import { useSaveChanges } from '../common/useSaveChanges';
+import { findSupersededSchedule, SCHEDULE_DELETION } from '../doses/supersededSchedule';
 import { formatEntryCount } from './entryText';
 import { listNewRecords } from './recordQueries';
 import { useExclusiveTask } from './useExclusiveTask';
@@ -19,6 +22,8 @@ const LAST_IMPORT_KEY = 'lastImport';
 export interface SavedImport {
   fileName: string;
   digests: RecordDigest[];
+  /** The moved due date that an imported dose cancelled. */
+  supersededSchedule?: DoseSchedule;
 }
 
 interface ImportWriter {
@@ -36,6 +41,7 @@ export function useImportWriter(): ImportWriter {
   const saveChanges = useSaveChanges();
   const setToast = useSetToast();
   const formatter = useFormatter();
+  const { timeZone } = useLocale();
   const { isRunning: isWriting, runTask } = useExclusiveTask();
   const [lastImport, setLastImport] = useState(() =>
     localValues.getValue<SavedImport>(LAST_IMPORT_KEY),
@@ -49,15 +55,24 @@ export function useImportWriter(): ImportWriter {
   function saveRecords(fileName: string, records: LogRecord[], onSaved: () => void): void {
     // Not the preview's list: a sync can have added records since it rendered.
     const newRecords = listNewRecords(reader, records);
-    if (newRecords.length === 0 || !saveChanges(newRecords)) return;
+    const newDoses = newRecords.flatMap((record) => (record.type === 'dose' ? record.payload : []));
+    const supersededSchedule = findSupersededSchedule(reader, newDoses, timeZone);
+    const changes = supersededSchedule ? [...newRecords, SCHEDULE_DELETION] : newRecords;
+    if (changes.length === 0 || !saveChanges(changes)) return;
     onSaved();
-    storeLastImport({ fileName, digests: newRecords.map(createDigest) });
+    storeLastImport({ fileName, digests: newRecords.map(createDigest), supersededSchedule });
     setToast({ message: 'Import complete' });
   }
 
-  function deleteRecords({ fileName, digests }: SavedImport): void {
+  /** A schedule that the user has set since the import stays. */
+  function listScheduleRestoration(payload: DoseSchedule | undefined): RecordChange[] {
+    if (!payload || reader.getById('doseSchedule', 'doseSchedule')) return [];
+    return [{ type: 'doseSchedule', id: 'doseSchedule', payload }];
+  }
+
+  function deleteRecords({ fileName, digests, supersededSchedule }: SavedImport): void {
     const changes = listUndoChanges(digests, reader.getById);
-    if (!saveChanges(changes)) return;
+    if (!saveChanges([...changes, ...listScheduleRestoration(supersededSchedule)])) return;
     storeLastImport({ fileName, digests: [] });
     setToast({ message: `${formatEntryCount(changes.length, formatter)} removed` });
   }
