@@ -8,14 +8,30 @@ import { createFoodServices } from './estimates/foodServices';
 import { createLogger } from './logger';
 import { getRootMessage } from './rootCause';
 
+const QUERY_TIMEOUT_MS = 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** Uses its own pool, because a migration may take longer than `QUERY_TIMEOUT_MS`. */
+async function runMigrations(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void,
+): Promise<void> {
+  const database = connectDatabase(databaseUrl, onConnectionError);
+  try {
+    await migrateDatabase(database);
+  } catch (error) {
+    throw new ConfigError(`Cannot migrate the database in DATABASE_URL: ${getRootMessage(error)}`);
+  } finally {
+    await database.$client.end();
+  }
+}
 
 async function startServer(): Promise<void> {
   const config = readConfig(process.env);
   const logger = createLogger('info');
-  const database = connectDatabase(config.DATABASE_URL, (error) =>
-    logger.error({ err: error }, 'database connection lost'),
-  );
+  const logConnectionError = (error: Error): void =>
+    logger.error({ err: error }, 'database connection lost');
+  const database = connectDatabase(config.DATABASE_URL, logConnectionError, QUERY_TIMEOUT_MS);
   const { foodCatalog, estimators, stopOcrWorkers } = createFoodServices(database, process.env);
   const app = buildApp({
     foodCatalog,
@@ -31,9 +47,7 @@ async function startServer(): Promise<void> {
     trustedProxies: config.TRUSTED_PROXIES,
   });
 
-  await migrateDatabase(database).catch((error: unknown) => {
-    throw new ConfigError(`Cannot migrate the database in DATABASE_URL: ${getRootMessage(error)}`);
-  });
+  await runMigrations(config.DATABASE_URL, logConnectionError);
   await app.ready();
   await app.listen({ host: config.HOST, port: config.PORT }).catch((error: unknown) => {
     throw new ConfigError(`Cannot listen on HOST and PORT: ${getRootMessage(error)}`);

@@ -10,13 +10,16 @@ const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MIGRATION_LOCK_ID = 1;
 
+/** Without `queryTimeoutMs`, a query on a connection that has stopped answering never ends. */
 export function connectDatabase(
   databaseUrl: string,
   onConnectionError: (error: Error) => void,
+  queryTimeoutMs?: number,
 ): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
   });
   // A dropped connection emits `error` on the pool if idle, and on the client if checked out.
   // Without a listener, either event terminates the process.
@@ -35,9 +38,17 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_CONFIG).transaction(operation);
-  } finally {
+    const result = await drizzle(client, DRIZZLE_CONFIG).transaction(async (transaction) => {
+      // Frees the transaction's row locks if this instance loses its network before the commit.
+      await transaction.execute("set local idle_in_transaction_session_timeout = '60s'");
+      return operation(transaction);
+    });
     client.release();
+    return result;
+  } catch (error) {
+    // The connection is destroyed, because its transaction is still open if `ROLLBACK` timed out.
+    client.release(true);
+    throw error;
   }
 }
 
