@@ -6,6 +6,7 @@ import { rotateDatabaseEpoch } from '@weektide/server/sync/databaseEpoch';
 import { startTestServer } from '@weektide/server/test/testServer';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createSessionManager } from '@/services/session/sessionManager';
+import { CAMERA_PHOTO_URI } from '../fakes/fakeCameraServices';
 import { createTestPhone } from '../testPhone';
 
 let server;
@@ -30,6 +31,11 @@ const listWaterMl = (phone) =>
 const writeRecord = (phone, change) => getSession(phone).database.writeRecords([change]);
 const addWater = (phone, ml) =>
   writeRecord(phone, { type: 'water', id: randomUUID(), payload: { date: '2027-01-08', ml } });
+
+function addOversizedWater(phone) {
+  const payload = { date: '2027-01-08', ml: 500, importedField: 'x'.repeat(20_000_000) };
+  writeRecord(phone, { type: 'water', id: randomUUID(), payload });
+}
 
 async function syncInOrder(...phones) {
   for (const phone of phones) {
@@ -93,6 +99,39 @@ test.each([
   expect(listWaterMl(await createOfflinePhone())).toEqual([250]);
 });
 
+test('signing out erases a database that the server has in full', async () => {
+  const phone = await createOfflinePhone();
+  addWater(phone, 250);
+  await syncInOrder(phone);
+
+  await phone.manager.signOut();
+
+  expect(phone.services.sqliteFiles.databases.size).toBe(0);
+});
+
+test.each([
+  [
+    'a rejected entry',
+    (phone) => {
+      addOversizedWater(phone);
+      return syncInOrder(phone);
+    },
+  ],
+  [
+    'a queued photo',
+    (phone) =>
+      phone.services.photoFiles.enqueue(getSession(phone).storageKey, 'photo', CAMERA_PHOTO_URI),
+  ],
+  ['a failed sync', (phone) => getSession(phone).sync.run()],
+])('signing out with %s keeps the database', async (_, preparePhone) => {
+  const phone = await createOfflinePhone();
+  await preparePhone(phone);
+
+  await phone.manager.signOut();
+
+  expect(phone.services.sqliteFiles.databases.size).toBe(1);
+});
+
 test("another user of the same phone does not see the first user's records", async () => {
   const phone = await createOfflinePhone();
   addWater(phone, 250);
@@ -127,8 +166,7 @@ test('a signed-out phone does not resend the records of a deleted account', asyn
 
 test('an oversized record does not block the records behind it', async () => {
   const phone = await createOfflinePhone();
-  const payload = { date: '2027-01-08', ml: 500, importedField: 'x'.repeat(20_000_000) };
-  writeRecord(phone, { type: 'water', id: randomUUID(), payload });
+  addOversizedWater(phone);
   addWater(phone, 250);
 
   await syncInOrder(phone);

@@ -39,6 +39,10 @@ export const deleteAccountPage: Page = {
         other phones erase their copies and we can delete the account again if we ever restore a
         backup.
       </li>
+      <li>
+        The copy on a phone that was signed out before it could sync. Uninstall the app there to
+        erase it.
+      </li>
       <li>Reports and exports that you saved or shared.</li>
       <li>Apple’s or Google’s own record of your purchases.</li>
     </ul>

@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { formatCount } from '@weektide/core/format/phrases';
 import { useServices } from '@/services/services';
 import { useSession, useSessionManager } from '@/services/session/sessionContext';
+import { getUnsentCounts, type UnsentCounts } from '@/services/session/unsentData';
 
-function getSignOutMessage(unsentEntryCount: number, unsentPhotoCount: number): string {
+function getSignOutMessage({ entryCount, photoCount }: UnsentCounts): string {
   const subjects = [];
-  if (unsentEntryCount > 0)
-    subjects.push(formatCount(unsentEntryCount, 'entry has', 'entries have'));
-  if (unsentPhotoCount > 0)
-    subjects.push(formatCount(unsentPhotoCount, 'photo has', 'photos have'));
+  if (entryCount > 0) subjects.push(formatCount(entryCount, 'entry has', 'entries have'));
+  if (photoCount > 0) subjects.push(formatCount(photoCount, 'photo has', 'photos have'));
   if (subjects.length === 0)
     return 'Everything is saved to your account. Reminders stop until you sign in again.';
   return [
@@ -19,16 +18,15 @@ function getSignOutMessage(unsentEntryCount: number, unsentPhotoCount: number): 
 
 /** Syncs, then asks for confirmation with the counts of unsent entries and photos, then signs out. */
 export function useSignOut(): { requestSignOut: () => void; isSigningOut: boolean } {
-  const { requestConfirmation, reportError, photoFiles } = useServices();
+  const services = useServices();
+  const { requestConfirmation, reportError } = services;
   const { signOut } = useSessionManager();
-  const { sync, storageKey } = useSession();
+  const session = useSession();
 
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      await sync.run();
-      const { pendingCount, rejectedCount } = sync.status.getState();
-      const unsentPhotoCount = photoFiles.listQueued(storageKey).length;
-      const message = getSignOutMessage(pendingCount + rejectedCount, unsentPhotoCount);
+      await session.sync.run();
+      const message = getSignOutMessage(getUnsentCounts(services, session));
       if (await requestConfirmation({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))
         await signOut();
     },

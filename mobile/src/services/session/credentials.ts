@@ -1,6 +1,6 @@
 import type { SecureStore } from '../device/secureStore';
 
-/** An account that has files on this phone. It outlives sign-out, so that unsent entries are kept. */
+/** An account that has files on this phone. It can outlive its session, so that unsent entries are kept. */
 export interface LocalAccount {
   email: string;
   userId: string;

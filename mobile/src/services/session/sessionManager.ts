@@ -17,6 +17,7 @@ import {
   registerLocalAccount,
 } from './localAccounts';
 import { startSession, type Session } from './session';
+import { isFullySynced } from './unsentData';
 
 export interface SessionManager {
   state: StoreApi<{ session: Session | null }>;
@@ -24,7 +25,7 @@ export interface SessionManager {
   restoreSession: () => Promise<void>;
   requestCode: (email: string) => Promise<void>;
   signIn: (email: string, code: string) => Promise<void>;
-  /** Works offline. The user's records stay on the phone for their next sign-in. */
+  /** Works offline. Erases the phone's copy only if the server has all of it. */
   signOut: () => Promise<void>;
   /** Rejects, and erases nothing, unless the server confirms the deletion. */
   deleteAccount: () => Promise<void>;
@@ -82,7 +83,10 @@ export function createSessionManager(services: Services): SessionManager {
       const { session } = state.getState();
       // A token that cannot be revoked is deleted from the phone, and expires on the server.
       if (session) await revokeToken(session.http).catch(reportError);
-      await endSession({ shouldErase: false });
+      // Read again: a 401 answer has already ended the session and closed its database.
+      const currentSession = state.getState().session;
+      if (currentSession)
+        await endSession({ shouldErase: isFullySynced(services, currentSession) });
       await services.notifications.cancelAll();
     },
     async deleteAccount() {
