@@ -1,4 +1,7 @@
 import type { Severity, SideEffect } from '../records/dailyLogs';
+import type { DoseForm } from '../records/medication';
+
+const INJECTION_SYMPTOM = 'injection-site reaction';
 
 export const COMMON_SYMPTOMS = [
   'nausea',
@@ -12,8 +15,12 @@ export const COMMON_SYMPTOMS = [
   'bloating',
   'burping',
   'dizziness',
-  'injection-site reaction',
+  INJECTION_SYMPTOM,
 ];
+
+export function listCommonSymptoms(form: DoseForm): string[] {
+  return COMMON_SYMPTOMS.filter((symptom) => form === 'injection' || symptom !== INJECTION_SYMPTOM);
+}
 
 export const SEVERITY_NAMES: Record<Severity, string> = { 1: 'Mild', 2: 'Medium', 3: 'Strong' };
 

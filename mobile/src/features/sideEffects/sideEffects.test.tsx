@@ -41,6 +41,15 @@ test.each([
   expect(phone.listPayloads('sideEffect')).toEqual(expected);
 });
 
+test.each([
+  ['injection', 1],
+  ['tablet', 0],
+])('a plan with the form %s has %i injection-site chips', async (form, expectedCount) => {
+  await renderApp({ plan: { form } });
+
+  expect(screen.queryAllByText('Injection-site reaction')).toHaveLength(expectedCount);
+});
+
 test('a strong rating says when to contact the prescriber', async () => {
   await openLoggedNausea();
 

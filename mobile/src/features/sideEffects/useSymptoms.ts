@@ -1,11 +1,12 @@
 import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
 import type { SideEffect } from '@weektide/core/records/dailyLogs';
 import {
-  COMMON_SYMPTOMS,
   getSideEffectId,
   getSymptomKey,
   getSymptomName,
+  listCommonSymptoms,
 } from '@weektide/core/symptoms/symptoms';
+import { useMedicationPlan } from '@/services/records/usePlan';
 import { useLatestRecords, useRecordsOnDate } from '@/services/records/useRecords';
 import { useSession } from '@/services/session/sessionContext';
 import { useSaveChanges } from '../common/useSaveChanges';
@@ -21,10 +22,11 @@ export interface SymptomOption {
 
 /** Returns the common symptoms, followed by the user's own. */
 export function useSymptomOptions(date: CalendarDate): SymptomOption[] {
+  const { form } = useMedicationPlan(date);
   const recentRecords = useLatestRecords('sideEffect', RECENT_ENTRY_COUNT);
   const recordsOnDate = useRecordsOnDate('sideEffect', date);
   const options = [
-    ...COMMON_SYMPTOMS.map((symptom) => ({ symptom, entry: undefined })),
+    ...listCommonSymptoms(form).map((symptom) => ({ symptom, entry: undefined })),
     ...recentRecords.map(({ payload }) => ({ symptom: payload.symptom, entry: undefined })),
     ...recordsOnDate.map(({ payload }) => ({ symptom: payload.symptom, entry: payload })),
   ];

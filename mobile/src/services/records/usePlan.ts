@@ -1,10 +1,12 @@
 import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
+import { findPlanOnDate } from '@weektide/core/medication/doseHistory';
+import type { MedicationPlan } from '@weektide/core/records/medication';
 import type { Preferences, Profile, Targets } from '@weektide/core/records/profile';
 import { getDefaultUnits } from '@weektide/core/units/defaultUnits';
 import { useCallback } from 'react';
 import type { RecordReader } from '@/db/recordReader';
 import { useLocale } from '../calendar/calendarContext';
-import { useRecordQuery, useSingleton } from './useRecords';
+import { useAllRecords, useRecordQuery, useSingleton } from './useRecords';
 
 const PLAN_TYPES = ['profile', 'targets', 'medicationPlan'] as const;
 
@@ -28,6 +30,11 @@ export function requirePlanRecord<Payload>(
 
 export function useProfile(): Profile {
   return requirePlanRecord(useSingleton('profile'), 'profile');
+}
+
+export function useMedicationPlan(date: CalendarDate): MedicationPlan {
+  const plans = useAllRecords('medicationPlan').map(({ payload }) => payload);
+  return requirePlanRecord(findPlanOnDate(plans, date), 'medicationPlan');
 }
 
 export function usePreferences(): Preferences {
