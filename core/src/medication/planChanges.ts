@@ -28,6 +28,14 @@ export function canDoseStartPlan(
   return isDifferent && isLatest && dose.date >= plan.activeFrom;
 }
 
+/** The onboarding dose takes its medication from `plan`, so it needs its own record to outlive it. */
+function buildOnboardingDoseConversion(plan: MedicationPlan, entries: DoseEntry[]): RecordChange[] {
+  const entry = entries.find(({ isFromOnboarding }) => isFromOnboarding);
+  return plan.lastDoseAt !== null && entry
+    ? [{ type: 'dose', id: entry.id, payload: entry.dose }]
+    : [];
+}
+
 /**
  * Returns the changes that make `prescription` the latest plan, from `date` or from the start of
  * the current `plan`, whichever is later. `entries` must include the onboarding dose if it counts.
@@ -44,16 +52,20 @@ export function buildPlanChanges(
   const payload = { drug, form, productId, doseMg, intervalDays, activeFrom, lastDoseAt: null };
   const changes: RecordChange[] = [{ type: 'medicationPlan', id: activeFrom, payload }];
 
-  // The onboarding dose takes its medication from the replaced plan, so it needs its own record.
-  const onboardingEntry = entries.find(({ isFromOnboarding }) => isFromOnboarding);
-  if (isReplacing && plan.lastDoseAt !== null && onboardingEntry) {
-    changes.push({ type: 'dose', id: onboardingEntry.id, payload: onboardingEntry.dose });
-  }
+  if (isReplacing) changes.push(...buildOnboardingDoseConversion(plan, entries));
   // The supply counted doses of the previous medicine.
   if (!isSameRegimen(prescription, plan)) {
     changes.push({ type: 'supply', id: 'supply', payload: null });
   }
   return changes;
+}
+
+/** Returns the changes that delete `plan` and keep every dose. */
+export function buildPlanDeletion(plan: MedicationPlan, entries: DoseEntry[]): RecordChange[] {
+  return [
+    { type: 'medicationPlan', id: plan.activeFrom, payload: null },
+    ...buildOnboardingDoseConversion(plan, entries),
+  ];
 }
 
 export function buildOnboardingDoseRemoval(plans: MedicationPlan[]): RecordChange[] {

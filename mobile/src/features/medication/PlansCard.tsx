@@ -1,18 +1,16 @@
 import { getRegimenName } from '@weektide/core/medication/products';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AppText } from '@/design/components/AppText';
 import { Button } from '@/design/components/Button';
-import { Caption } from '@/design/components/Caption';
 import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { Divider } from '@/design/components/Divider';
 import { ListRow } from '@/design/components/ListRow';
-import { Row } from '@/design/components/Row';
 import { useFormatter } from '@/services/calendar/calendarContext';
 import type { Dosing } from '@/services/records/useDosing';
 import { formatMedication } from '../doses/doseText';
 import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
+import { EarlierPlanRow } from './EarlierPlanRow';
 
 /** The current plan, and the earlier ones, newest first. */
 export function PlansCard({ dosing: { plan, plans } }: { dosing: Dosing }): ReactElement {
@@ -28,10 +26,7 @@ export function PlansCard({ dosing: { plan, plans } }: { dosing: Dosing }): Reac
       />
       {earlierPlans.length > 0 && <Divider />}
       {earlierPlans.map((earlierPlan) => (
-        <Row key={earlierPlan.activeFrom} accessible isSpaced isWrapping>
-          <AppText variant="captionStrong">{formatMedication(earlierPlan, formatter)}</AppText>
-          <Caption>{`From ${formatter.formatDate(earlierPlan.activeFrom, 'shortWithYear')}`}</Caption>
-        </Row>
+        <EarlierPlanRow key={earlierPlan.activeFrom} plan={earlierPlan} />
       ))}
       <Button
         label="Change dose or medicine"

@@ -69,3 +69,27 @@ test('a change on the day of the onboarding dose keeps that dose as it was taken
   expect(phone.listPayloads('dose')).toEqual([buildDose({ doseMg: 1, site: null })]);
   expect(phone.listPayloads('medicationPlan')).toMatchObject([{ doseMg: 1.7, lastDoseAt: null }]);
 });
+
+describe('deleting an earlier plan', () => {
+  const CURRENT_PLAN = buildPlan({ doseMg: 1.7, activeFrom: '2027-01-05', lastDoseAt: null });
+
+  async function deleteFirstPlan() {
+    const phone = await openMedicationTab({
+      records: [{ type: 'medicationPlan', id: CURRENT_PLAN.activeFrom, payload: CURRENT_PLAN }],
+    });
+    await pressButton('Delete Wegovy 1 mg from Jan 1, 2027');
+    return phone;
+  }
+
+  test('leaves the current plan', async () => {
+    const phone = await deleteFirstPlan();
+
+    expect(phone.listPayloads('medicationPlan')).toEqual([CURRENT_PLAN]);
+  });
+
+  test('keeps its onboarding dose', async () => {
+    const phone = await deleteFirstPlan();
+
+    expect(phone.listPayloads('dose')).toEqual([buildDose({ doseMg: 1, site: null })]);
+  });
+});
