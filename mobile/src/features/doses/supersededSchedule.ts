@@ -10,13 +10,18 @@ export const SCHEDULE_DELETION: RecordChange = {
   payload: null,
 };
 
-/** Returns the stored schedule if saving `newDoses` must delete it, by `shouldClearChosenDate`. */
+/**
+ * Returns the stored schedule if saving `newDoses` must delete it, by `shouldClearChosenDate`.
+ * `redatedId` is a stored dose that the save moves to another date.
+ */
 export function findSupersededSchedule(
   records: RecordReader,
   newDoses: Dose[],
   timeZone: string,
+  redatedId?: string,
 ): DoseSchedule | undefined {
-  const { lastDose, plan } = readDosing(records, timeZone);
+  const { recentEntries, plan } = readDosing(records, timeZone);
+  const lastDose = recentEntries.find(({ id }) => id !== redatedId)?.dose;
   const schedule = records.getById('doseSchedule', 'doseSchedule');
   const isSuperseded = newDoses.some((dose) =>
     shouldClearChosenDate(dose, lastDose, plan, schedule),

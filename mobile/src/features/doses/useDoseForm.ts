@@ -77,6 +77,13 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
     return buildPlanChanges({ ...draft.regimen, doseMg }, date, plan, entries);
   }
 
+  function listScheduleChanges(newDose: Dose): RecordChange[] {
+    const redatedId = existing && existing.dose.date !== newDose.date ? id : undefined;
+    return findSupersededSchedule(records, [newDose], timeZone, redatedId)
+      ? [SCHEDULE_DELETION]
+      : [];
+  }
+
   function saveDose(): void {
     if (!dose) return setErrors({ doseText: DOSE_AMOUNT_ERROR });
     if (new Date(dose.takenAt) > getNow()) {
@@ -86,7 +93,7 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
     const changes: RecordChange[] = [
       ...onboardingChanges,
       ...(isPlanChanging ? listPlanChanges(dose) : []),
-      ...(findSupersededSchedule(records, [dose], timeZone) ? [SCHEDULE_DELETION] : []),
+      ...listScheduleChanges(dose),
       { type: 'dose', id, payload: dose },
     ];
     const warnings = listWarnings(dose);
