@@ -62,6 +62,12 @@ export function PlanChangeScreen(): ReactElement {
         onChooseMedicine={() => setIsChoosingMedicine(true)}
       />
       {form.isNewRegimen && <FirstDoseCard {...form} minDate={dosing.plan.activeFrom} />}
+      {form.includesFirstDose && (
+        <Banner
+          tone="warning"
+          message="That date has passed, so saving logs this dose as taken. You can add its details in your history."
+        />
+      )}
       {form.isNewRegimen && hasSupply && (
         <Banner
           tone="warning"

@@ -51,6 +51,24 @@ test('a switch to daily tablets is due on the chosen date, not today', async () 
   );
 });
 
+test.each([
+  ['is logged as taken', [], [{ productId: 'rybelsus', doseMg: 3, date: '2027-01-07' }]],
+  [
+    'adds no dose to a date that has one',
+    [{ type: 'dose', payload: buildDose({ date: '2027-01-07' }) }],
+    [{ productId: 'wegovy' }],
+  ],
+])('a first dose on a past date %s', async (_, records, expectedDoses) => {
+  const phone = await openPlanChange({ records });
+  await chooseRybelsus();
+  await chooseOption('3 mg');
+  await pickRowDate('First dose', '2027-01-07');
+
+  await pressButton('Save plan');
+
+  expect(phone.listPayloads('dose')).toMatchObject(expectedDoses);
+});
+
 test('a dose more than double the previous one is questioned', async () => {
   const phone = await openPlanChange();
   await chooseOption('2.4 mg');
