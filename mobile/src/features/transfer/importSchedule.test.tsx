@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { openImportWithFile } from '../../../test/importFlow';
-import { answerConfirmation, pressButton } from '../../../test/interactions';
+import {
+  answerConfirmation,
+  chooseOption,
+  openRoute,
+  pressButton,
+} from '../../../test/interactions';
 
 const MOVED_TO_TODAY = {
   isPaused: false,
@@ -33,4 +38,19 @@ test('undoing that import restores the move', async () => {
   await screen.findByText('1 entry removed');
 
   expect(phone.listPayloads('doseSchedule')).toEqual([MOVED_TO_TODAY]);
+});
+
+test('undoing that import leaves the move cancelled if the edited dose stays', async () => {
+  const phone = await importYesterdaysDose();
+  await openRoute('/medication/history');
+  await pressButton(/^Yesterday/);
+  await chooseOption(/Left thigh/);
+  await pressButton('Save dose');
+  await pressButton('Back');
+
+  await pressButton('Undo import');
+  await answerConfirmation(phone, true);
+  await screen.findByText('0 entries removed');
+
+  expect(phone.listPayloads('doseSchedule')).toEqual([]);
 });

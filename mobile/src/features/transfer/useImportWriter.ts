@@ -64,16 +64,23 @@ export function useImportWriter(): ImportWriter {
     setToast({ message: 'Import complete' });
   }
 
-  /** A schedule that the user has set since the import stays. */
-  function listScheduleRestoration(payload: DoseSchedule | undefined): RecordChange[] {
+  /** Empty if the user has set another schedule, or if an imported dose outlives `deletions`. */
+  function listScheduleRestoration(
+    { digests, supersededSchedule: payload }: SavedImport,
+    deletions: RecordChange[],
+  ): RecordChange[] {
     if (!payload || reader.getById('doseSchedule', 'doseSchedule')) return [];
-    return [{ type: 'doseSchedule', id: 'doseSchedule', payload }];
+    const deletedIds = new Set(deletions.map(({ id }) => id));
+    const isDoseKept = digests.some(
+      ({ type, id }) => type === 'dose' && !deletedIds.has(id) && reader.getById(type, id),
+    );
+    return isDoseKept ? [] : [{ type: 'doseSchedule', id: 'doseSchedule', payload }];
   }
 
-  function deleteRecords({ fileName, digests, supersededSchedule }: SavedImport): void {
-    const changes = listUndoChanges(digests, reader.getById);
-    if (!saveChanges([...changes, ...listScheduleRestoration(supersededSchedule)])) return;
-    storeLastImport({ fileName, digests: [] });
+  function deleteRecords(savedImport: SavedImport): void {
+    const changes = listUndoChanges(savedImport.digests, reader.getById);
+    if (!saveChanges([...changes, ...listScheduleRestoration(savedImport, changes)])) return;
+    storeLastImport({ fileName: savedImport.fileName, digests: [] });
     setToast({ message: `${formatEntryCount(changes.length, formatter)} removed` });
   }
 
