@@ -23,7 +23,10 @@ export function createMemorySqliteFiles() {
         if (sqliteFiles.isFull) throw new Error('database or disk is full');
       }).client;
     },
-    deleteDatabase: async (fileName) => void sqliteFiles.databases.delete(fileName),
+    async deleteDatabase(fileName) {
+      if (!sqliteFiles.databases.delete(fileName))
+        throw new Error(`Database ${fileName} not found`);
+    },
   };
   return sqliteFiles;
 }

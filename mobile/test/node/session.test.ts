@@ -199,3 +199,16 @@ test('a token that outlived its database, as after an iOS reinstall, opens no se
 
   expect(getSession(phone)).toBeNull();
 });
+
+test('an iOS reinstall can sign in after its account was deleted elsewhere', async () => {
+  const [first, second] = [await createOfflinePhone(), await createOfflinePhone()];
+  getSession(second).stop();
+  second.services.sqliteFiles.databases.clear();
+  await syncInOrder(first);
+  await first.manager.deleteAccount();
+  second.manager = createSessionManager(second.services);
+
+  await signIn(second);
+
+  expect(getSession(second).email).toBe(email);
+});

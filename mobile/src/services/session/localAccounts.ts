@@ -37,7 +37,10 @@ export async function openAccountDatabase(
 
 /** The account's database must be closed. */
 export async function eraseLocalAccount(services: Services, account: LocalAccount): Promise<void> {
-  await services.sqliteFiles.deleteDatabase(getDatabaseFileName(account));
+  const fileName = getDatabaseFileName(account);
+  // Creates the file if an iOS reinstall removed it, because deleting a missing file throws.
+  (await services.sqliteFiles.openDatabase(fileName)).closeSync();
+  await services.sqliteFiles.deleteDatabase(fileName);
   await services.photoFiles.deleteAll(account.storageKey);
   services.fileExchange.deleteCachedFiles();
   await services.notifications.cancelAll();
