@@ -10,7 +10,7 @@ import { useLoggingGate } from './loggingGate';
  * Stores all of `changes` or none, and returns whether it did. After false, the user has been shown
  * the paywall or an error. With a `message`, success shows a toast with Undo.
  */
-type SaveChanges = (changes: RecordChange[], message?: string) => boolean;
+type SaveChanges = (changes: RecordChange[], message?: string, onUndone?: () => void) => boolean;
 
 /** The returned function returns the changes that undo the write, or shows an error and returns null. */
 export function useUngatedWrite(): (changes: RecordChange[]) => RecordChange[] | null {
@@ -29,25 +29,32 @@ export function useUngatedWrite(): (changes: RecordChange[]) => RecordChange[] |
   };
 }
 
-/** Every route writes through this hook. */
-export function useSaveChanges(): SaveChanges {
+/** For changes that add no new log, and so need no entitlement. */
+export function useUngatedSave(): SaveChanges {
   const writeChanges = useUngatedWrite();
-  const checkCanLog = useLoggingGate();
   const setToast = useSetToast();
 
-  return (changes, message) => {
-    const isLogging = changes.some(({ type, payload }) => isLogType(type) && payload !== null);
-    if (isLogging && !checkCanLog()) return false;
-
+  return (changes, message, onUndone) => {
     const undoChanges = writeChanges(changes);
     if (!undoChanges) return false;
+    const undoSave = (): void => {
+      if (writeChanges(undoChanges)) onUndone?.();
+    };
     // An earlier toast is hidden too, because its Undo could overwrite these changes.
-    setToast(
-      message
-        ? { message, action: { label: 'Undo', onPress: () => writeChanges(undoChanges) } }
-        : null,
-    );
+    setToast(message ? { message, action: { label: 'Undo', onPress: undoSave } } : null);
     return true;
+  };
+}
+
+/** Every log is written through this hook. */
+export function useSaveChanges(): SaveChanges {
+  const saveUngated = useUngatedSave();
+  const checkCanLog = useLoggingGate();
+
+  return (changes, message, onUndone) => {
+    const isLogging = changes.some(({ type, payload }) => isLogType(type) && payload !== null);
+    if (isLogging && !checkCanLog()) return false;
+    return saveUngated(changes, message, onUndone);
   };
 }
 

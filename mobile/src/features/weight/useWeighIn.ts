@@ -15,7 +15,7 @@ interface WeighIn extends Weight {
   deleteWeight: () => void;
 }
 
-interface Position {
+interface EditState {
   date: CalendarDate;
   isEditing: boolean;
   /** The weigh-in that the edited entry replaced. It is restored if the entry moves to another date. */
@@ -32,7 +32,7 @@ export function useWeighIn(existingId: string | undefined): WeighIn {
   const saveChanges = useSaveChanges();
   const readWeight = (id: string): Weight | null => records.getById('weight', id) ?? null;
 
-  const [{ date, isEditing, replaced }, setPosition] = useState((): Position => {
+  const [{ date, isEditing, replaced }, setEditState] = useState((): EditState => {
     const existing = existingId ? readWeight(existingId) : null;
     return { date: existing?.date ?? selectedDate, isEditing: existing !== null, replaced: null };
   });
@@ -41,7 +41,7 @@ export function useWeighIn(existingId: string | undefined): WeighIn {
   const isSaved = latest?.date === date;
 
   function saveWeight(newKg: number): boolean {
-    if (!isEditing) setPosition({ date, isEditing: true, replaced: readWeight(date) });
+    if (!isEditing) setEditState({ date, isEditing: true, replaced: readWeight(date) });
     return saveChanges(
       [{ type: 'weight', id: date, payload: { date, kg: newKg } }],
       `Saved ${formatWeight(newKg, weightUnit)}`,
@@ -50,16 +50,17 @@ export function useWeighIn(existingId: string | undefined): WeighIn {
 
   function changeDate(newDate: CalendarDate): void {
     if (!isEditing || !isSaved)
-      return setPosition({ date: newDate, isEditing: false, replaced: null });
-    const occupant = readWeight(newDate);
+      return setEditState({ date: newDate, isEditing: false, replaced: null });
+    const existingWeight = readWeight(newDate);
     const isMoved = saveChanges(
       [
         { type: 'weight', id: date, payload: replaced },
         { type: 'weight', id: newDate, payload: { date: newDate, kg } },
       ],
-      `Moved to ${formatDate(newDate, 'short')}${occupant ? `, replacing ${formatWeight(occupant.kg, weightUnit)}` : ''}`,
+      `Moved to ${formatDate(newDate, 'short')}${existingWeight ? `, replacing ${formatWeight(existingWeight.kg, weightUnit)}` : ''}`,
+      () => setEditState({ date, isEditing, replaced }),
     );
-    if (isMoved) setPosition({ date: newDate, isEditing, replaced: occupant });
+    if (isMoved) setEditState({ date: newDate, isEditing, replaced: existingWeight });
   }
 
   function deleteWeight(): void {

@@ -122,3 +122,18 @@ test('a failed write says so and does not show as saved', async () => {
   expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Saved/)).toBeNull();
 });
+
+test('after Undo of a move, the sheet edits the original date again', async () => {
+  const phone = await renderApp({ records: [buildWeighIn('2027-01-07', 90)] });
+  await pressButton('Weigh in');
+  await dragRuler(-10);
+  await pickValue('Date', '2027-01-07');
+  await pressButton('Undo');
+
+  await dragRuler(-10);
+
+  expect(phone.listPayloads('weight')).toEqual([
+    { date: '2027-01-07', kg: 90 },
+    { date: '2027-01-08', kg: 88 },
+  ]);
+});
