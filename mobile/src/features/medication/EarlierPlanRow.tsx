@@ -6,21 +6,30 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/design/components/IconButton';
 import { ListRow } from '@/design/components/ListRow';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
+import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
-import { useSaveChanges } from '../common/useSaveChanges';
+import { useUngatedSave } from '../common/useSaveChanges';
 import { formatMedication } from '../doses/doseText';
 
 export function EarlierPlanRow({ plan }: { plan: MedicationPlan }): ReactElement {
+  const { requestConfirmation } = useServices();
   const { records } = useSession().database;
   const { timeZone } = useLocale();
   const formatter = useFormatter();
-  const saveChanges = useSaveChanges();
+  const saveChanges = useUngatedSave();
   const medicationText = formatMedication(plan, formatter);
   const dateText = formatter.formatDate(plan.activeFrom, 'shortWithYear');
 
-  function deletePlan(): void {
+  async function deletePlan(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this plan?',
+      message: `${medicationText} from ${dateText} leaves this list. Your doses stay.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     const entries = listDoseEntries(records.listAll('dose'), [plan], timeZone);
-    saveChanges(buildPlanDeletion(plan, entries), 'Plan deleted. Your doses are kept.');
+    saveChanges(buildPlanDeletion(plan, entries), 'Plan deleted');
   }
 
   return (
@@ -32,7 +41,7 @@ export function EarlierPlanRow({ plan }: { plan: MedicationPlan }): ReactElement
           icon={Trash}
           label={`Delete ${medicationText} from ${dateText}`}
           color="textSecondary"
-          onPress={deletePlan}
+          onPress={() => void deletePlan()}
         />
       }
     />

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDose, buildPlan } from '@weektide/core/test/builders';
-import { chooseOption, pressButton } from '../../../test/interactions';
+import { answerConfirmation, chooseOption, pressButton } from '../../../test/interactions';
 import { openMedicationTab, pickRowDate } from '../../../test/medicationFlows';
 
 async function openPlanChange(options) {
@@ -91,16 +91,18 @@ test('a change on the day of the onboarding dose keeps that dose as it was taken
 describe('deleting an earlier plan', () => {
   const CURRENT_PLAN = buildPlan({ doseMg: 1.7, activeFrom: '2027-01-05', lastDoseAt: null });
 
-  async function deleteFirstPlan() {
+  async function deleteFirstPlan(account) {
     const phone = await openMedicationTab({
+      account,
       records: [{ type: 'medicationPlan', id: CURRENT_PLAN.activeFrom, payload: CURRENT_PLAN }],
     });
     await pressButton('Delete Wegovy 1 mg from Jan 1, 2027');
+    await answerConfirmation(phone, true);
     return phone;
   }
 
-  test('leaves the current plan', async () => {
-    const phone = await deleteFirstPlan();
+  test.each(['active', 'expired'])('leaves only the current plan when %s', async (entitlement) => {
+    const phone = await deleteFirstPlan({ entitlement });
 
     expect(phone.listPayloads('medicationPlan')).toEqual([CURRENT_PLAN]);
   });
