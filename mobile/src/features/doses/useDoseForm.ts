@@ -49,7 +49,7 @@ export function useDoseForm(existingId: string | undefined, initialDate: Calenda
   const saveAndClose = useSaveAndClose();
   const { id, existing, draft, edits, dose, onChange } = useDoseDraft(existingId, initialDate);
   const [errors, setErrors] = useState<DraftErrors<DoseDraft>>({});
-  useDiscardGuard(Object.keys(edits).length > 0, edits);
+  useDiscardGuard(Object.keys(edits).length > 0, edits, 'dose');
 
   const lastOtherDose = recentEntries.find((entry) => entry.id !== id)?.dose;
   const isPlanOffered =

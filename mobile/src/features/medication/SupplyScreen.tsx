@@ -45,7 +45,7 @@ export function SupplyScreen(): ReactElement {
     edits;
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const doseCount = parseDoseCount(countText);
-  useDiscardGuard(Object.keys(edits).length > 0, edits);
+  useDiscardGuard(Object.keys(edits).length > 0, edits, 'supply');
 
   function saveSupply(): void {
     if (doseCount === null) return setHasSubmitted(true);

@@ -64,7 +64,7 @@ export function usePlanChangeForm({ plan, lastDose, recentEntries }: Dosing): Pl
     ...medicationErrors,
     firstDoseDate: startDate ? undefined : 'Choose the date of your first dose.',
   };
-  useDiscardGuard(isChanged, draft);
+  useDiscardGuard(isChanged, draft, 'medicationPlan');
 
   function savePlan(): void {
     if (!isChanged) return closeScreen();

@@ -51,7 +51,7 @@ export function usePlanForm(): PlanForm {
   const preferences = usePreferences();
   const storedPlan = useStoredPlan();
   const [edits, setEdits] = useState<Edits>({});
-  useDiscardGuard(!Object.keys(edits).every(isUnitField), edits);
+  useDiscardGuard(!Object.keys(edits).every(isUnitField), edits, 'profile');
 
   const { profile, currentWeightKg } = storedPlan;
   const weightUnit = edits.weightUnit ?? preferences.weightUnit;

@@ -72,7 +72,7 @@ export function useTargetsForm(): TargetsForm {
   const storedTargets = useTargets(useToday());
   const [edits, onChange] = useDraft<Partial<Record<TargetName, string>>>(() => ({}));
   const isDirty = Object.keys(edits).length > 0;
-  useDiscardGuard(isDirty, edits);
+  useDiscardGuard(isDirty, edits, 'targets');
 
   function buildStoredField(definition: FieldDefinition): TargetField {
     const value = storedTargets[definition.name];

@@ -19,7 +19,7 @@ export function SideEffectsScreen(): ReactElement {
   const entries = useRecordsOnDate('sideEffect', date);
   const logSymptom = useLogSymptom(date);
   const customSymptom = customText.trim();
-  useDiscardGuard(customSymptom !== '', customText);
+  useDiscardGuard(customSymptom !== '', customText, 'sideEffect');
 
   function addCustomSymptom(): void {
     if (customSymptom && logSymptom(customSymptom)) setCustomText('');

@@ -44,7 +44,7 @@ export function useAddMealFlow(): AddMealFlow {
   const { http } = useSession();
   const [draft, onChange] = useDraft<AddMealDraft>(() => ({ text: '', photo: null }));
   const text = draft.text.trim();
-  useDiscardGuard(text !== '' || draft.photo !== null, draft);
+  useDiscardGuard(text !== '' || draft.photo !== null, draft, 'meal');
 
   // Until the server answers, a photo is sent as usual. If that fails, Review meal keeps it.
   const { data: hasPhotoEstimator = true } = useQuery({

@@ -175,3 +175,15 @@ describe('an existing meal', () => {
     expect(getCaloriesField()).toHaveDisplayValue('300');
   });
 });
+
+test('leaving a typed meal still asks after water was logged on top of it', async () => {
+  const phone = await renderApp();
+  await openRoute('/log/meal/review');
+  await typeText('Name', 'Soup');
+  await openRoute('/log/water');
+  await pressButton('Add 250 ml');
+
+  await pressButton('Back');
+
+  expect(phone.confirmation.title).toBe('Discard your changes?');
+});

@@ -50,7 +50,7 @@ export function useMealForm(requestedId: string, prefill: MealPrefill): MealForm
   );
   const [draft, onChange] = useDraft(() => initialDraft);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  useDiscardGuard(draft !== initialDraft, draft);
+  useDiscardGuard(draft !== initialDraft, draft, 'meal');
 
   const isExisting = existing !== undefined;
   const name = draft.name.trim();
