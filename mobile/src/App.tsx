@@ -20,8 +20,8 @@ export function App({ services, routes }: AppProps): ReactElement {
   return (
     <AppErrorBoundary>
       <ServicesContext value={services}>
-        <CalendarProvider>
-          <SessionProvider>
+        <SessionProvider>
+          <CalendarProvider>
             {areFontsReady && (
               <GestureHandlerRootView>
                 <StatusBar style="auto" />
@@ -30,8 +30,8 @@ export function App({ services, routes }: AppProps): ReactElement {
                 </ToastProvider>
               </GestureHandlerRootView>
             )}
-          </SessionProvider>
-        </CalendarProvider>
+          </CalendarProvider>
+        </SessionProvider>
       </ServicesContext>
     </AppErrorBoundary>
   );

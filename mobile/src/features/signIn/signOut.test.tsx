@@ -1,5 +1,13 @@
+import { screen } from '@testing-library/react-native';
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fakeCameraServices';
-import { openTab, pressButton } from '../../../test/interactions';
+import {
+  answerConfirmation,
+  chooseOption,
+  openTab,
+  pressButton,
+  runAndSettle,
+  typeText,
+} from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 test('Sign out warns of a photo that is not uploaded', async () => {
@@ -10,4 +18,34 @@ test('Sign out warns of a photo that is not uploaded', async () => {
   await pressButton('Sign out');
 
   expect(phone.confirmation.message).toMatch(/^1 photo has not reached your account/);
+});
+
+test.each([
+  [true, 'will be removed from this phone'],
+  [false, 'stays on this phone'],
+])('Sign out with isOnline %s says that the data %s', async (isOnline, expectedText) => {
+  const phone = await renderApp();
+  await runAndSettle(() => phone.setOnline(isOnline));
+  await openTab('Settings');
+
+  await pressButton('Sign out');
+
+  expect(phone.confirmation.message).toContain(expectedText);
+});
+
+test('the next sign-in logs to today, not to the date selected before sign-out', async () => {
+  const phone = await renderApp();
+  await chooseOption(/January 5/);
+  await openTab('Settings');
+  await pressButton('Sign out');
+  await answerConfirmation(phone, true);
+  await typeText('Email', 'user@example.com');
+  await pressButton('Send code');
+  await typeText('Code', '123456');
+  await screen.findByLabelText('Today tab');
+  await openTab('Today');
+
+  await pressButton('Add 250 ml of water');
+
+  expect(phone.listPayloads('water')).toEqual([{ date: '2027-01-08', ml: 250 }]);
 });
