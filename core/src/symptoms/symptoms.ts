@@ -18,8 +18,10 @@ export const COMMON_SYMPTOMS = [
   INJECTION_SYMPTOM,
 ];
 
-export function listCommonSymptoms(form: DoseForm): string[] {
-  return COMMON_SYMPTOMS.filter((symptom) => form === 'injection' || symptom !== INJECTION_SYMPTOM);
+export function listCommonSymptoms(forms: DoseForm[]): string[] {
+  return COMMON_SYMPTOMS.filter(
+    (symptom) => forms.includes('injection') || symptom !== INJECTION_SYMPTOM,
+  );
 }
 
 export const SEVERITY_NAMES: Record<Severity, string> = { 1: 'Mild', 2: 'Medium', 3: 'Strong' };

@@ -1,20 +1,27 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Flag from 'lucide-react-native/icons/flag';
-import Syringe from 'lucide-react-native/icons/syringe';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { Card } from '@/design/components/Card';
 import { CardHeader } from '@/design/components/CardHeader';
 import { ListRow } from '@/design/components/ListRow';
 import { useFormatter, useToday } from '@/services/calendar/calendarContext';
-import { usePreferences, useProfile, useTargets } from '@/services/records/usePlan';
+import {
+  useMedicationPlan,
+  usePreferences,
+  useProfile,
+  useTargets,
+} from '@/services/records/usePlan';
+import { DOSE_FORM_ICONS } from '../common/doseFormIcons';
 
 export function PlanCard(): ReactElement {
   const { formatNumber, formatWeight } = useFormatter();
   const { weightUnit } = usePreferences();
   const { goalWeightKg, isMaintaining } = useProfile();
-  const { kcal, proteinG, isCustom } = useTargets(useToday());
+  const today = useToday();
+  const { kcal, proteinG, isCustom } = useTargets(today);
+  const { form } = useMedicationPlan(today);
 
   return (
     <Card>
@@ -32,7 +39,7 @@ export function PlanCard(): ReactElement {
         onPress={() => router.navigate('/settings/targets')}
       />
       <ListRow
-        icon={Syringe}
+        icon={DOSE_FORM_ICONS[form]}
         title="Dose and medicine"
         subtitle="Record a new prescription"
         onPress={() => router.navigate('/medication/change')}

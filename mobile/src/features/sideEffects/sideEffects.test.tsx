@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildPlan } from '@weektide/core/test/builders';
 import { chooseOption, pressButton, runAndSettle, typeText } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
@@ -42,13 +43,20 @@ test.each([
 });
 
 test.each([
-  ['injection', 1],
-  ['tablet', 0],
-])('a plan with the form %s has %i injection-site chips', async (form, expectedCount) => {
-  await renderApp({ plan: { form } });
+  ['2027-01-02', 1],
+  ['2027-01-01', 0],
+])(
+  'a switch to tablets on %s leaves %i injection-site chips',
+  async (activeFrom, expectedCount) => {
+    const payload = buildPlan({ form: 'tablet', activeFrom, lastDoseAt: null });
+    await renderApp({
+      plan: { activeFrom: '2026-12-01' },
+      records: [{ type: 'medicationPlan', id: activeFrom, payload }],
+    });
 
-  expect(screen.queryAllByText('Injection-site reaction')).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByText('Injection-site reaction')).toHaveLength(expectedCount);
+  },
+);
 
 test('a strong rating says when to contact the prescriber', async () => {
   await openLoggedNausea();

@@ -1,6 +1,7 @@
-import type { CalendarDate } from '@weektide/core/calendar/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@weektide/core/calendar/calendarDate';
 import type { SideEffect } from '@weektide/core/records/dailyLogs';
 import {
+  COMMON_SYMPTOMS,
   getSideEffectId,
   getSymptomKey,
   getSymptomName,
@@ -22,12 +23,16 @@ export interface SymptomOption {
 
 /** Returns the common symptoms, followed by the user's own. */
 export function useSymptomOptions(date: CalendarDate): SymptomOption[] {
-  const { form } = useMedicationPlan(date);
-  const recentRecords = useLatestRecords('sideEffect', RECENT_ENTRY_COUNT);
+  const plan = useMedicationPlan(date);
+  // The last injection can still cause a reaction after a switch to tablets.
+  const previousWeekPlan = useMedicationPlan(addCalendarDays(date, -7));
+  const commonSymptoms = listCommonSymptoms([plan.form, previousWeekPlan.form]);
+  const customSymptoms = useLatestRecords('sideEffect', RECENT_ENTRY_COUNT)
+    .map(({ payload }) => payload.symptom)
+    .filter((symptom) => !COMMON_SYMPTOMS.includes(symptom));
   const recordsOnDate = useRecordsOnDate('sideEffect', date);
   const options = [
-    ...listCommonSymptoms(form).map((symptom) => ({ symptom, entry: undefined })),
-    ...recentRecords.map(({ payload }) => ({ symptom: payload.symptom, entry: undefined })),
+    ...[...commonSymptoms, ...customSymptoms].map((symptom) => ({ symptom, entry: undefined })),
     ...recordsOnDate.map(({ payload }) => ({ symptom: payload.symptom, entry: payload })),
   ];
   // A Map keeps each key's first position and its last value.
