@@ -23,7 +23,10 @@ export function formatPercentChange(percent: number, { formatNumber }: Formatter
 }
 
 /** Returns, for example, "Wegovy 1 mg" or "Semaglutide tablet 7 mg". */
-export function formatMedication(medication: Medication, { formatDose }: Formatter): string {
+export function formatMedicationWithForm(
+  medication: Medication,
+  { formatDose }: Formatter,
+): string {
   const form = medication.productId === null ? ` ${medication.form}` : '';
   return `${getMedicationName(medication)}${form} ${formatDose(medication.doseMg)}`;
 }
@@ -36,5 +39,5 @@ export function formatStrength(
 ): string {
   return others.every((other) => hasSameDrugAndForm(medication, other))
     ? formatter.formatDose(medication.doseMg)
-    : formatMedication(medication, formatter);
+    : formatMedicationWithForm(medication, formatter);
 }

@@ -4,7 +4,7 @@ import { formatCount } from '../format/phrases';
 import { calculateBmi } from '../plan/bmi';
 import { calculateChangeKg, calculateGoalProgress } from '../progress/goalProgress';
 import {
-  formatMedication,
+  formatMedicationWithForm,
   formatPercentChange,
   formatWeightChange,
 } from '../progress/progressText';
@@ -23,7 +23,7 @@ function listDoseFacts({ latestPeriod, doses }: Report, formatter: Formatter): F
   return [
     {
       label: 'Latest dose',
-      value: formatMedication(lastDose, formatter),
+      value: formatMedicationWithForm(lastDose, formatter),
       detail: `First logged on ${formatter.formatDate(firstDose.date, 'shortWithYear')}`,
     },
     {

@@ -1,6 +1,6 @@
 import type { Formatter } from '../format/formatter';
 import { formatCount } from '../format/phrases';
-import { formatMedication } from '../progress/progressText';
+import { formatMedicationWithForm } from '../progress/progressText';
 import { SEVERITY_NAMES } from '../symptoms/symptoms';
 import type { ReportEntry } from './reportEntries';
 import {
@@ -52,5 +52,5 @@ export function formatCells({ cells }: SymptomRow, axis: GridAxis): string[] {
 
 export function formatTiming({ timing }: ReportEntry, formatter: Formatter): string {
   if (!timing) return BEFORE_FIRST_DOSE_TITLE;
-  return `Day ${timing.daysAfterDose} after ${formatMedication(timing.dose, formatter)}`;
+  return `Day ${timing.daysAfterDose} after ${formatMedicationWithForm(timing.dose, formatter)}`;
 }

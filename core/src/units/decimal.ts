@@ -14,3 +14,8 @@ export function parseWholeNumber(text: string): number | null {
   const value = parseDecimal(text.trim().replace(/^([1-9]\d?)[,.\s](\d{3})$/, '$1$2'));
   return value === null ? null : Math.round(value);
 }
+
+/** Returns `value` as the text of a number field: the locale's decimal mark, and no grouping. */
+export function formatFieldNumber(value: number, decimalSeparator: string): string {
+  return String(value).replace('.', decimalSeparator);
+}

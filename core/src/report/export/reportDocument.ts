@@ -1,5 +1,5 @@
 import type { Formatter } from '../../format/formatter';
-import { formatMedication } from '../../progress/progressText';
+import { formatMedicationWithForm } from '../../progress/progressText';
 import type { Preferences } from '../../records/profile';
 import type { Report } from '../report';
 import { formatLateLoggingNote, listFacts, type Fact } from '../reportFacts';
@@ -41,7 +41,7 @@ export function buildReportDocument(
   return {
     rangeText: formatter.formatDateRange(range),
     filterText: selectedStrength
-      ? `Side effects and notes are limited to ${formatMedication(selectedStrength, formatter)}.`
+      ? `Side effects and notes are limited to ${formatMedicationWithForm(selectedStrength, formatter)}.`
       : '',
     lateLoggingNote: formatLateLoggingNote(report, formatter),
     facts: listFacts(report, weightUnit, formatter),

@@ -1,7 +1,7 @@
 import type { Formatter } from '../../format/formatter';
 import { SITE_NAMES } from '../../medication/sites';
 import { formatIntake, INTAKE_NAMES } from '../../progress/averageIntake';
-import { formatMedication, formatWeightChange } from '../../progress/progressText';
+import { formatMedicationWithForm, formatWeightChange } from '../../progress/progressText';
 import type { WaterUnit, WeightUnit } from '../../records/profile';
 import { getSymptomName, SEVERITY_NAMES } from '../../symptoms/symptoms';
 import type { Report } from '../report';
@@ -21,7 +21,7 @@ export function buildPeriodTable(
   formatter: Formatter,
 ): Table {
   const rows = periods.map(({ firstDose, lastDose, dosesInRange, weeklyChangeKg, sideEffects }) => [
-    formatMedication(lastDose, formatter),
+    formatMedicationWithForm(lastDose, formatter),
     formatter.formatDate(firstDose.date, 'shortWithYear'),
     formatter.formatNumber(dosesInRange.length),
     weeklyChangeKg === null ? '' : formatWeightChange(weeklyChangeKg, unit, formatter),
@@ -46,7 +46,7 @@ export function buildIntakeTable({ intake }: Report, unit: WaterUnit, formatter:
 export function buildDoseTable({ doses }: Report, formatter: Formatter): Table {
   const rows = doses.map((dose) => [
     formatter.formatDate(dose.date, 'shortWithYear'),
-    formatMedication(dose, formatter),
+    formatMedicationWithForm(dose, formatter),
     dose.site ? SITE_NAMES[dose.site] : '',
   ]);
   const columnCount = doses.some(({ site }) => site) ? 3 : 2;

@@ -16,8 +16,3 @@ export function useDraft<Draft extends object>(
   const [draft, setDraft] = useState(createDraft);
   return [draft, (fields) => setDraft((previous) => ({ ...previous, ...fields }))];
 }
-
-/** Returns `value` as the text of a number field: the locale's decimal mark, and no grouping. */
-export function formatFieldNumber(value: number, decimalSeparator: string): string {
-  return String(value).replace('.', decimalSeparator);
-}

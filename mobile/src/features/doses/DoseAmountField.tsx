@@ -1,12 +1,11 @@
 import { findProduct } from '@weektide/core/medication/products';
-import { parseDecimal } from '@weektide/core/units/decimal';
+import { formatFieldNumber, parseDecimal } from '@weektide/core/units/decimal';
 import { useState, type ReactElement } from 'react';
 import { Chip } from '@/design/components/Chip';
 import { FieldError } from '@/design/components/FieldError';
 import { Row } from '@/design/components/Row';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../common/useDraft';
 
 interface DoseAmountFieldProps {
   productId: string | null;

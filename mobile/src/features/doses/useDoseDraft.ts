@@ -5,13 +5,14 @@ import { findPlanOnDate } from '@weektide/core/medication/doseHistory';
 import { findProduct } from '@weektide/core/medication/products';
 import { getSuggestedSite } from '@weektide/core/medication/sites';
 import type { Dose } from '@weektide/core/records/medication';
+import { formatFieldNumber } from '@weektide/core/units/decimal';
 import { useState } from 'react';
 import type { RecordReader } from '@/db/recordReader';
 import { useLocale } from '@/services/calendar/calendarContext';
 import { readDosing, type Dosing } from '@/services/records/useDosing';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
-import { formatFieldNumber, useDraft } from '../common/useDraft';
+import { useDraft } from '../common/useDraft';
 import { parseDoseDraft, type DoseDraft } from './doseDraft';
 import { buildPlannedDose } from './plannedDose';
 

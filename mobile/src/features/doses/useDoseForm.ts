@@ -30,7 +30,7 @@ import { useDoseDraft } from './useDoseDraft';
 /** Covers the week after a dose, even of daily doses, and the doses just before it. */
 const NEARBY_DOSE_COUNT = 20;
 
-interface DoseForm extends DraftProps<DoseDraft> {
+interface DoseFormState extends DraftProps<DoseDraft> {
   isExisting: boolean;
   /** The drafted dose, if the form offers to use its medication for the next doses too. */
   offeredDose: Dose | null;
@@ -39,7 +39,10 @@ interface DoseForm extends DraftProps<DoseDraft> {
 }
 
 /** Edits the dose `existingId`, or a new dose on `initialDate`. */
-export function useDoseForm(existingId: string | undefined, initialDate: CalendarDate): DoseForm {
+export function useDoseForm(
+  existingId: string | undefined,
+  initialDate: CalendarDate,
+): DoseFormState {
   const { getNow } = useServices();
   const { records } = useSession().database;
   const { timeZone } = useLocale();

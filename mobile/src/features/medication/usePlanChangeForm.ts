@@ -7,6 +7,7 @@ import {
   isSameRegimen,
 } from '@weektide/core/medication/planChanges';
 import type { Dose, Medication } from '@weektide/core/records/medication';
+import { formatFieldNumber } from '@weektide/core/units/decimal';
 import { useState } from 'react';
 import { useCloseScreen } from '@/design/useCloseScreen';
 import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarContext';
@@ -16,7 +17,7 @@ import { formatMedication } from '../doses/doseText';
 import { useConfirmDoseWarnings } from '../doses/useConfirmDoseWarnings';
 import { parseMedicationDraft, type Regimen } from '../plan/medicationDraft';
 import { useDiscardGuard } from '../common/useDiscardGuard';
-import { formatFieldNumber, useDraft, type DraftErrors, type DraftProps } from '../common/useDraft';
+import { useDraft, type DraftErrors, type DraftProps } from '../common/useDraft';
 import { useSaveAndClose } from '../common/useSaveChanges';
 
 export interface PlanChangeDraft {

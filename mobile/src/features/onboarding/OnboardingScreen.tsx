@@ -20,7 +20,7 @@ export function OnboardingScreen(): ReactElement | null {
   const confirmWarnings = useConfirmDoseWarnings();
   const { requestSignOut } = useSignOut();
   const [draft, onChange] = useDraft(() => createOnboardingDraft(now, locale));
-  const [{ stepIndex, areErrorsShown }, setPosition] = useState({
+  const [{ stepIndex, areErrorsShown }, setStepState] = useState({
     stepIndex: 0,
     areErrorsShown: false,
   });
@@ -28,7 +28,7 @@ export function OnboardingScreen(): ReactElement | null {
 
   function goBack(): void {
     if (stepIndex === 0) requestSignOut();
-    else setPosition({ stepIndex: stepIndex - 1, areErrorsShown: false });
+    else setStepState({ stepIndex: stepIndex - 1, areErrorsShown: false });
   }
   useAndroidBack(goBack);
 
@@ -39,9 +39,9 @@ export function OnboardingScreen(): ReactElement | null {
   function goForward(): void {
     Keyboard.dismiss();
     if (fieldNames.some((name) => errors[name]))
-      return setPosition({ stepIndex, areErrorsShown: true });
+      return setStepState({ stepIndex, areErrorsShown: true });
     confirmWarnings(listWarnings?.(draft) ?? [], () =>
-      setPosition({ stepIndex: stepIndex + 1, areErrorsShown: false }),
+      setStepState({ stepIndex: stepIndex + 1, areErrorsShown: false }),
     );
   }
 

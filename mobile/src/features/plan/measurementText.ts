@@ -1,5 +1,5 @@
 import type { WeightUnit } from '@weektide/core/records/profile';
-import { parseDecimal, roundToDecimals } from '@weektide/core/units/decimal';
+import { formatFieldNumber, parseDecimal, roundToDecimals } from '@weektide/core/units/decimal';
 import { convertToCm, INCHES_PER_FOOT, splitIntoFeetAndInches } from '@weektide/core/units/height';
 import {
   convertFromKg,
@@ -7,7 +7,6 @@ import {
   POUNDS_PER_STONE,
   splitIntoStoneAndPounds,
 } from '@weektide/core/units/weight';
-import { formatFieldNumber } from '../common/useDraft';
 
 export type HeightUnit = 'cm' | 'ft';
 

@@ -8,7 +8,7 @@ import { useSetToast } from '@/design/toast/ToastProvider';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
 import { usePreferences } from '@/services/records/usePlan';
 import { useServices } from '@/services/services';
-import { useExclusiveTask } from '../transfer/useExclusiveTask';
+import { useExclusiveTask } from '../common/useExclusiveTask';
 import { renderWeightChartSvg } from './weightChartSvg';
 
 const FAILURE_MESSAGE =

@@ -2,13 +2,18 @@ import { WATER_UNIT_NAMES } from '@weektide/core/format/quantityFormatter';
 import type { DailyTargets } from '@weektide/core/plan/targets';
 import { isInRange, NUTRIENT_G_RANGE, type NumberRange } from '@weektide/core/records/limits';
 import type { WaterUnit } from '@weektide/core/records/profile';
-import { parseDecimal, parseWholeNumber, roundToDecimals } from '@weektide/core/units/decimal';
+import {
+  formatFieldNumber,
+  parseDecimal,
+  parseWholeNumber,
+  roundToDecimals,
+} from '@weektide/core/units/decimal';
 import { convertFromMl, convertToMl } from '@weektide/core/units/water';
 import type { ColorName } from '@/design/theme';
 import { useFormatter, useLocale, useToday } from '@/services/calendar/calendarContext';
 import { usePreferences, useTargets } from '@/services/records/usePlan';
 import { useDiscardGuard } from '../common/useDiscardGuard';
-import { formatFieldNumber, useDraft } from '../common/useDraft';
+import { useDraft } from '../common/useDraft';
 
 type TargetName = keyof DailyTargets;
 

@@ -16,7 +16,7 @@ import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/sessionContext';
 import { LOG_KINDS, type LogKind } from './logKinds';
 import { listAllRecords } from './recordQueries';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../common/useExclusiveTask';
 
 const FAILURE_MESSAGE = "Couldn't export. Check that your phone has free space, then try again.";
 

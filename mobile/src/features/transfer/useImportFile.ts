@@ -5,8 +5,8 @@ import { useEffect, useState } from 'react';
 import { useLocale } from '@/services/calendar/calendarContext';
 import type { PickedFile } from '@/services/device/fileExchange';
 import { useServices } from '@/services/services';
-import { useExclusiveTask } from './useExclusiveTask';
-import { yieldToUi } from './yieldToUi';
+import { useExclusiveTask } from '../common/useExclusiveTask';
+import { yieldToUi } from '../common/yieldToUi';
 
 const READ_FAILURE: ImportResult = {
   status: 'refused',

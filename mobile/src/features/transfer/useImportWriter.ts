@@ -15,7 +15,7 @@ import { useSaveChanges } from '../common/useSaveChanges';
 import { findSupersededSchedule, SCHEDULE_DELETION } from '../doses/supersededSchedule';
 import { formatEntryCount } from './entryText';
 import { listNewRecords } from './recordQueries';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../common/useExclusiveTask';
 
 const LAST_IMPORT_KEY = 'lastImport';
 

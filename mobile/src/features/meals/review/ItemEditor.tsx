@@ -1,5 +1,5 @@
 import { resizeItem, type EditableItem } from '@weektide/core/nutrition/mealItems';
-import { parseDecimal, roundToDecimals } from '@weektide/core/units/decimal';
+import { formatFieldNumber, parseDecimal, roundToDecimals } from '@weektide/core/units/decimal';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +12,6 @@ import { Row } from '@/design/components/Row';
 import { ScrollRow } from '@/design/components/ScrollRow';
 import { TextField } from '@/design/components/TextField';
 import { useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../../common/useDraft';
 import type { TypedGrams } from './mealDraft';
 import { Stepper } from './Stepper';
 

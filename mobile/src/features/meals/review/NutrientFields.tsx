@@ -5,6 +5,7 @@ import {
   type MealAmounts,
   type NutrientKey,
 } from '@weektide/core/nutrition/mealAmounts';
+import { formatFieldNumber } from '@weektide/core/units/decimal';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '@/design/components/Caption';
@@ -13,7 +14,6 @@ import { Row } from '@/design/components/Row';
 import type { ColorName } from '@/design/theme';
 import { spacing } from '@/design/tokens';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../../common/useDraft';
 import { NutrientField } from './NutrientField';
 
 const FIELDS: Record<NutrientKey, { label: string; unit: string; color: ColorName }> = {

@@ -1,7 +1,7 @@
 import type { Formatter } from '@weektide/core/format/formatter';
 import { setPortionMultiplier } from '@weektide/core/nutrition/mealAmounts';
 import { findLargerPortion, findSmallerPortion } from '@weektide/core/nutrition/portions';
-import { parseDecimal, roundToDecimals } from '@weektide/core/units/decimal';
+import { formatFieldNumber, parseDecimal, roundToDecimals } from '@weektide/core/units/decimal';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
@@ -9,7 +9,6 @@ import { CardHeader } from '@/design/components/CardHeader';
 import { Row } from '@/design/components/Row';
 import { TextField } from '@/design/components/TextField';
 import { useFormatter, useLocale } from '@/services/calendar/calendarContext';
-import { formatFieldNumber } from '../../common/useDraft';
 import type { MealDraft, MealDraftProps, TypedGrams } from './mealDraft';
 import { Stepper } from './Stepper';
 
