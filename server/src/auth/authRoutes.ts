@@ -47,7 +47,7 @@ export function registerSignInRoutes(
     async ({ body: { email, code, previousUserId } }) => {
       await consumeSignInCode(context, email, code);
       const userId = await findOrCreateUser(context, email);
-      if (previousUserId) await recoverLostPhotos(context, previousUserId, userId);
+      if (previousUserId) await recoverLostPhotos(context, previousUserId, { userId, email });
       return {
         token: await createSession(context, userId),
         userId,

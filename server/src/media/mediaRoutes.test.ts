@@ -167,7 +167,7 @@ test('an upload whose connection drops stores nothing, and its retry succeeds', 
 
   await uploadPhoto(user, { photoKey });
 
-  expect(await findMediaPaths(server, user.userId + path.sep)).toEqual([
+  expect(await findMediaPaths(server, photoKey)).toEqual([
     path.join(user.userId, `${photoKey}.jpg`),
   ]);
 });

@@ -43,11 +43,32 @@ export function writePhotoFile(
   return writeFileAtomically(getPhotoPath(mediaDirectory, photoId), image).catch(throwStorageError);
 }
 
-/** Resolves to null if the file does not exist. */
-export function readPhotoFile(mediaDirectory: string, photoId: PhotoId): Promise<Buffer | null> {
-  return readFile(getPhotoPath(mediaDirectory, photoId)).catch((error: NodeJS.ErrnoException) =>
+/** The marker is an empty file named `ownerHash`, so parallel uploads can all write it. */
+export function writeOwnerMarker(
+  mediaDirectory: string,
+  userId: string,
+  ownerHash: string,
+): Promise<void> {
+  return writeFile(path.join(mediaDirectory, userId, ownerHash), '').catch(throwStorageError);
+}
+
+function readOptionalFile(filePath: string): Promise<Buffer | null> {
+  return readFile(filePath).catch((error: NodeJS.ErrnoException) =>
     error.code === 'ENOENT' ? null : throwStorageError(error),
   );
+}
+
+export async function hasOwnerMarker(
+  mediaDirectory: string,
+  userId: string,
+  ownerHash: string,
+): Promise<boolean> {
+  return (await readOptionalFile(path.join(mediaDirectory, userId, ownerHash))) !== null;
+}
+
+/** Resolves to null if the file does not exist. */
+export function readPhotoFile(mediaDirectory: string, photoId: PhotoId): Promise<Buffer | null> {
+  return readOptionalFile(getPhotoPath(mediaDirectory, photoId));
 }
 
 export function deletePhotoFile(mediaDirectory: string, photoId: PhotoId): Promise<void> {

@@ -1,17 +1,18 @@
 import { eq } from 'drizzle-orm';
-import type { Storage } from '../context';
+import { calculateHmac } from '../auth/hashes';
+import type { Context } from '../context';
 import { runTransaction } from '../db/database';
 import { photos } from '../db/schema/photos';
 import { users } from '../db/schema/users';
 import { HttpError } from '../http/errors';
-import { writePhotoFile, type PhotoId } from './photoFiles';
+import { writeOwnerMarker, writePhotoFile, type PhotoId } from './photoFiles';
 
 /**
  * Writes the file under a lock on the user's row. An account deletion or clean-up on any instance
  * therefore ends before the write or starts after it, while pushes and other uploads proceed.
  */
 export async function storePhoto(
-  { database, mediaDirectory }: Storage,
+  { database, mediaDirectory, authSecret }: Context,
   photoId: PhotoId,
   image: Buffer,
 ): Promise<void> {
@@ -31,5 +32,7 @@ export async function storePhoto(
         set: { unreferencedSince: null },
       });
     await writePhotoFile(mediaDirectory, photoId, image);
+    // Identifies the owner if a restore loses the user's row.
+    await writeOwnerMarker(mediaDirectory, user.id, calculateHmac(authSecret, user.email));
   });
 }

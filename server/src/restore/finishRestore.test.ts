@@ -134,6 +134,16 @@ test("does not move an existing account's photos to a user who names its id", as
   expect([await getPhotoStatus(user), await getPhotoStatus(otherUser)]).toEqual([200, 404]);
 });
 
+test("does not move a lost account's photos to another address that names its id", async () => {
+  await deleteUserRow();
+  await finishRestore(server.dependencies, []);
+
+  const otherUser = await signInAgain(`other-${user.email}`);
+  const owner = await signInAgain();
+
+  expect([await getPhotoStatus(owner), await getPhotoStatus(otherUser)]).toEqual([200, 404]);
+});
+
 test('registers no file that is not a photo', async () => {
   const { mediaDirectory } = server.dependencies;
   await finishRestore(server.dependencies, []);

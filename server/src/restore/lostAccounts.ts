@@ -1,8 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { Storage } from '../context';
+import { calculateHmac } from '../auth/hashes';
+import type { Context, Storage } from '../context';
 import { photos } from '../db/schema/photos';
 import { users } from '../db/schema/users';
-import { deleteUserDirectory, readPhotoFile } from '../media/photoFiles';
+import { deleteUserDirectory, hasOwnerMarker, readPhotoFile } from '../media/photoFiles';
 import { storePhoto } from '../media/storePhoto';
 
 // A restore loses every account created after the backup. Its phones sign in again, receive a new
@@ -19,20 +20,22 @@ export async function createPlaceholderUser({ database }: Storage, userId: strin
     .onConflictDoNothing();
 }
 
-/** Moves the photos of `previousUserId` to `userId`, if that id is a placeholder. Safe to repeat. */
+/** Moves the photos of the placeholder `previousUserId` to `userId`, if `email` uploaded them. Safe to repeat. */
 export async function recoverLostPhotos(
-  storage: Storage,
+  context: Context,
   previousUserId: string,
-  userId: string,
+  { userId, email }: { userId: string; email: string },
 ): Promise<void> {
-  const { database, mediaDirectory } = storage;
+  const { database, mediaDirectory, authSecret } = context;
   const isPlaceholder = and(eq(users.id, previousUserId), IS_PLACEHOLDER_USER);
   if ((await database.$count(users, isPlaceholder)) === 0) return;
+  const ownerHash = calculateHmac(authSecret, email);
+  if (!(await hasOwnerMarker(mediaDirectory, previousUserId, ownerHash))) return;
 
   const lostPhotos = await database.select().from(photos).where(eq(photos.userId, previousUserId));
   for (const photo of lostPhotos) {
     const image = await readPhotoFile(mediaDirectory, photo);
-    if (image) await storePhoto(storage, { userId, photoKey: photo.photoKey }, image);
+    if (image) await storePhoto(context, { userId, photoKey: photo.photoKey }, image);
   }
   await deleteUserDirectory(mediaDirectory, previousUserId);
   await database.delete(users).where(isPlaceholder);
