@@ -47,7 +47,7 @@ test('Medication after a switch to tablets', async ({ page, openAccount, timezon
   await captureScreen(page, 'medication-tablets');
 });
 
-test('Dose schedule and plan change', async ({ page, openAccount }) => {
+test('Dose schedule and plan change', async ({ page, openAccount, timezoneId }) => {
   await openAccount();
   await openTab(page, 'Medication');
   await pressButton(page, /Next dose/);
@@ -59,6 +59,12 @@ test('Dose schedule and plan change', async ({ page, openAccount }) => {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Save plan');
   await captureScreen(page, 'plan-change');
+  const yesterday = addCalendarDays(getCalendarDate(new Date(), timezoneId), -1);
+  await chooseOption(page, '3 mg');
+  await pressButton(page, /^First dose/);
+  await page.getByLabel('First dose').fill(yesterday);
+  await pressButton(page, 'Set');
+  await captureScreen(page, 'plan-change-backdated');
 });
 
 test('Supply, and a logged dose on Today', async ({ page, openAccount }) => {
