@@ -45,6 +45,8 @@ test.each([
   [{ product_name: 'Mac &amp; cheese' }, 'Mac & cheese'],
   [{ product_name: 1664 }, '1664'],
   [{ brands: 'Acme, Holdings Inc.' }, 'Oat bar (Acme)'],
+  [{ brands: 'null' }, 'Oat bar'],
+  [{ brands: 'N/A' }, 'Oat bar'],
 ])('names a product with %j as %j', (fields, expected) => {
   expect(parseOpenFoodFactsRecord(buildProduct(fields)).name).toBe(expected);
 });

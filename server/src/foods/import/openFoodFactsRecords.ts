@@ -5,6 +5,9 @@ import { formatProductName, formatServingLabel, METRIC_AMOUNT_PATTERN } from './
 import { optionalNumberSchema, textSchema } from './sourceFields';
 import type { SourceFood, SourceNutrients } from './sourceFood';
 
+/** Some records hold this text in place of an empty `brands`. */
+const MISSING_BRAND_PATTERN = /^(?:null|undefined|n\/a)$/i;
+
 /** Newer records have this in place of `nutriments`. Values of the prepared food are ignored. */
 const nutritionSchema = z.object({
   aggregated_set: z.object({
@@ -46,7 +49,10 @@ function readNutrients({ nutrition, nutriments }: Product): SourceNutrients {
 function readName(product: Product): string {
   const description = product.product_name_en || product.product_name || product.generic_name;
   const [brand = ''] = decodeHTMLStrict(product.brands).split(/\s*,/);
-  return formatProductName(decodeHTMLStrict(description), brand);
+  return formatProductName(
+    decodeHTMLStrict(description),
+    MISSING_BRAND_PATTERN.test(brand) ? '' : brand,
+  );
 }
 
 export function parseOpenFoodFactsRecord(record: unknown): SourceFood | null {
