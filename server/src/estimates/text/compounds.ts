@@ -3,12 +3,14 @@ import { mixNutrients, sumGrams, type EverydayFood } from '../../foods/bundled/r
 import { capitalizeText } from './capitalizeText';
 import {
   BASE_BY_FILLED_DISH,
+  isBrandedFood,
   isFilledDish,
   isFilling,
   isFlavor,
   isFlavoredFood,
   isMixedDish,
 } from './dishWords';
+import { isInCategory } from './recipeEdits';
 import type { FoodTerm, Term } from './terms';
 import { getUsualPortion } from './unitWeights';
 
@@ -56,6 +58,12 @@ function buildFilledDish(fillings: FoodTerm[], dish: FoodTerm, base: EverydayFoo
   };
 }
 
+/** Whether `head` only says what kind of food `brand` is: "Huel shake", "skyr yogurt". */
+function isCategoryOf(head: FoodTerm, brand: FoodTerm): boolean {
+  const noun = head.phrase.split(' ').at(-1) ?? '';
+  return isBrandedFood(noun) && isInCategory(brand.food, noun) && !brand.phrase.endsWith(noun);
+}
+
 /** Returns the one food that `modifiers` and `head` name together, if they are not just a list. */
 function buildCompound(
   modifiers: FoodTerm[],
@@ -80,7 +88,12 @@ function buildCompound(
 
 /** Combines "salmon sandwich" or "mango yogurt". A plural is no modifier: "eggs yogurt" is a list. */
 export function combineFoods(foodTerms: FoodTerm[], names: NameIndex): FoodTerm[] {
+  const [first] = foodTerms;
   const head = foodTerms.at(-1);
+  const hasOnlyFlavors = foodTerms.slice(1, -1).every(({ phrase }) => isFlavor(phrase));
+  if (first && head && first !== head && hasOnlyFlavors && isCategoryOf(head, first))
+    return [{ ...head, food: first.food }];
+
   const modifierIndex = foodTerms.slice(0, -1).findLastIndex(({ isPlural }) => isPlural) + 1;
   const modifiers = foodTerms.slice(modifierIndex, -1);
   const food = head && modifiers.length > 0 && buildCompound(modifiers, head, names);

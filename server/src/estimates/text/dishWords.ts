@@ -12,6 +12,10 @@ const FLAVORED_FOODS = splitPhrases(`
   kombucha, latte, lemonade, milkshake, muffin, pancake, pie, powder, pudding, sauce, scone,
   shake, smoothie, soda, sorbet, syrup, tea, vinaigrette, yogurt`);
 
+/** Nouns that follow a brand or variety which names the food by itself. */
+const BRANDED_FOODS = splitPhrases(`
+  bar, beer, biscuit, cereal, cookie, cracker, drink, noodle, shake, soda, wine, yogurt`);
+
 const FILLINGS = splitPhrases(`
   avocado, bacon, bean, beef, brie, broccoli, carrot, cauliflower, cheddar, cheese, chicken,
   chickpea, chorizo, crab, egg, feta, fish, ham, hummus, lamb, leek, lentil, meat, mozzarella,
@@ -22,7 +26,7 @@ const MIXED_DISHES = splitPhrases(`
   biryani, bowl, burrito, casserole, chili, chow mein, curry, dumpling, empanada, enchilada,
   fajita, frittata, gyro, jerky, kebab, korma, laksa, lasagna, masala, meatball, meatloaf,
   nugget, omelet, pad thai, pasty, pho, pie, pizza, quesadilla, quiche, ramen, ravioli, samosa,
-  schnitzel, shawarma, soup, stew, stir fry, tamale`);
+  schnitzel, shawarma, soup, stew, stir fry, sushi, tamale`);
 
 /** What holds the fillings of each dish that is assembled from them. */
 export const BASE_BY_FILLED_DISH = new Map(
@@ -38,6 +42,9 @@ export const BASE_BY_FILLED_DISH = new Map(
   }),
 );
 
+/** Names that say nothing about the contents, so that listed contents replace the table's. */
+const CONTAINER_DISHES = splitPhrases('panini, sandwich, shake, smoothie, sub, toastie, wrap');
+
 function endsWithAny(phrase: string, nouns: string[]): boolean {
   return nouns.some((noun) => ` ${phrase}`.endsWith(` ${noun}`));
 }
@@ -50,6 +57,10 @@ export function isFlavoredFood(phrase: string): boolean {
   return endsWithAny(phrase, FLAVORED_FOODS);
 }
 
+export function isBrandedFood(phrase: string): boolean {
+  return endsWithAny(phrase, BRANDED_FOODS);
+}
+
 export function isFilling(phrase: string): boolean {
   return endsWithAny(phrase, FILLINGS);
 }
@@ -60,4 +71,8 @@ export function isMixedDish(phrase: string): boolean {
 
 export function isFilledDish(phrase: string): boolean {
   return endsWithAny(phrase, [...BASE_BY_FILLED_DISH.keys()]);
+}
+
+export function isContainerDish(phrase: string): boolean {
+  return CONTAINER_DISHES.includes(phrase);
 }

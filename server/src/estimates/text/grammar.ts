@@ -2,9 +2,21 @@ import numberToWords from 'number-to-words';
 import { DESCRIPTORS } from '../../foods/bundled/descriptors';
 import type { EverydayFood } from '../../foods/bundled/recipe';
 import { splitPhrases } from '../../foods/bundled/tokens';
+import {
+  COURSE_PHRASES,
+  DESCRIPTOR_PHRASES,
+  EATING_VERBS,
+  LEAVING_PHRASES,
+  STOP_WORDS,
+  UNFINISHED_PHRASES,
+} from './grammarPhrases';
 import { FACTOR_BY_SIZE, UNITS } from './units';
 
-export type Link = 'comma' | 'and' | 'or' | 'with' | 'on';
+/** `then` starts another course. `contents` precedes each food of "omelet (3 eggs, ham)". */
+export type Link = 'none' | 'comma' | 'then' | 'and' | 'or' | 'with' | 'on' | 'contents';
+
+/** `leftSome` states that food was left, but not how much. */
+export type Verb = 'ate' | 'ateOnly' | 'left' | 'leftSome';
 
 /** The role of a word or phrase in a description. */
 export type Meaning =
@@ -12,35 +24,23 @@ export type Meaning =
   | { kind: 'exclusion'; foodPhrase: string }
   | { kind: 'number' | 'addend'; value: number }
   | { kind: 'unit'; unit: string }
+  | { kind: 'length'; inches: number }
   | { kind: 'link'; link: Link }
+  | { kind: 'verb'; verb: Verb }
   | { kind: 'size' | 'each' | 'descriptor' | 'negation' | 'stopWord' | 'unknown' };
-
-const STOP_WORDS = `
-  i, i've, i'm, we, me, my, our, his, her, their, the, some, any, of, it, that, this, them, had,
-  have, having, has, ate, eat, eaten, eating, drank, drink, got, grabbed, ordered, made, make,
-  finished, snacked, was, were, is, just, only, about, around, approx, approximately, roughly,
-  maybe, like, ish, think, very, really, so, quick, for, from, at, as, to, x, today, tonight,
-  yesterday, morning, afternoon, evening, night, last, earlier, work, home, home made,
-  restaurant, cafe, takeaway, takeout, take out, store bought, regular, normal, standard, level,
-  size, sized, style, total, more, rare, well done, medium rare, neat, on the rocks,
-  on the side, on top, to go`;
-
-/** Qualifiers that are not `DESCRIPTORS`, because their words also name or distinguish foods. */
-const DESCRIPTOR_PHRASES = `
-  greek, whole wheat, whole grain, multigrain, wheat, sugar free, no sugar added,
-  no added sugar, low sugar, zero sugar, gluten free, dairy free, lactose free, low carb,
-  low kcal, low sodium, high protein, high fiber, grass fed, free range, plant based,
-  extra lean, extra firm, bone in, skin on, thin crust, deep dish, stuffed crust, air fryer,
-  burger king, chick fil a, five guys, in and out, jimmy dean, olive garden, panda express,
-  papa john's, pizza hut, taco bell, tim hortons, trader joe's, ben and jerry's`;
 
 const PHRASE_LISTS: [string, Meaning][] = [
   [STOP_WORDS, { kind: 'stopWord' }],
   [DESCRIPTOR_PHRASES, { kind: 'descriptor' }],
+  [EATING_VERBS.join(), { kind: 'verb', verb: 'ate' }],
   [
-    'then, and then, also, but, after, followed by, breakfast, brunch, lunch, dinner, supper, snack, dessert',
-    { kind: 'link', link: 'comma' },
+    EATING_VERBS.map((verb) => `only ${verb}, ${verb} only, ${verb} just`).join(),
+    { kind: 'verb', verb: 'ateOnly' },
   ],
+  [LEAVING_PHRASES, { kind: 'verb', verb: 'left' }],
+  [UNFINISHED_PHRASES, { kind: 'verb', verb: 'leftSome' }],
+  [COURSE_PHRASES, { kind: 'link', link: 'then' }],
+  ['but, because', { kind: 'link', link: 'comma' }],
   ['and, plus', { kind: 'link', link: 'and' }],
   ['or, nor', { kind: 'link', link: 'or' }],
   [
@@ -70,7 +70,9 @@ const PHRASE_LISTS: [string, Meaning][] = [
   ['and a half, and 1/2', { kind: 'addend', value: 1 / 2 }],
   ['each', { kind: 'each' }],
   ['g of protein', { kind: 'unit', unit: 'g protein' }],
-  ['12 inch, foot long', { kind: 'unit', unit: 'footlong' }],
+  ['foot long', { kind: 'unit', unit: 'footlong' }],
+  ['count, ct', { kind: 'unit', unit: 'piece' }],
+  ['t', { kind: 'unit', unit: 'tsp' }],
 ];
 
 const MAX_SPELLED_NUMBER = 500;
@@ -92,7 +94,8 @@ export function buildGrammar(): Map<string, Meaning> {
     addPhrases(words, { kind: 'number', value });
     addPhrases(words.replace('hundred ', 'hundred and '), { kind: 'number', value });
     if (value > MAX_LENGTH_INCHES) continue;
-    for (const length of [value, words]) addPhrases(`${length} inch`, { kind: 'stopWord' });
+    for (const length of [value, words])
+      addPhrases(`${length} inch`, { kind: 'length', inches: value });
   }
   for (const [list, meaning] of PHRASE_LISTS) addPhrases(list, meaning);
   return grammar;

@@ -10,9 +10,10 @@ export interface Lexicon {
   correctSpelling: (word: string) => string;
 }
 
-/** A range is its midpoint. A time, a percentage or a lean ratio (80/20) is a stop word. */
+/** A range is its midpoint. A time starts a course. A percentage or lean ratio (80/20) is a stop word. */
 function parseNumeral(word: string): Meaning | undefined {
   if (!/\p{N}/u.test(word)) return undefined;
+  if (/^at |:|[ap]m$/.test(word)) return { kind: 'link', link: 'then' };
   const hasDecimalComma = /,\d{1,2}$|^0,/.test(word);
   const [, low, high] = /^(\d+)(?: ?[-–] ?| to | or )(\d+)$/.exec(word) ?? [];
   const value = low

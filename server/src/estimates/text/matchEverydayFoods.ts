@@ -1,24 +1,16 @@
 import type { NameIndex } from '../../foods/bundled/nameIndex';
 import { combineFoods } from './compounds';
+import { parseDishQuantity } from './dishQuantity';
+import { findFractionCut, findSugarFreeDrink } from './foodVariants';
 import type { MatchedFood } from './portionSize';
-import { parseQuantity, type Quantity } from './quantity';
 import type { FoodTerm, Term } from './terms';
-import { findPortion, getUsualPortion } from './unitWeights';
+import { getUsualPortion } from './unitWeights';
 
 /** A lighter usual portion marks a seasoning, as in "8 oz garlic butter steak". */
 const MIN_MAIN_FOOD_GRAMS = 40;
 
 function isMainFood({ food, isPlural }: FoodTerm): boolean {
   return isPlural || getUsualPortion(food).grams >= MIN_MAIN_FOOD_GRAMS;
-}
-
-/** The number in "3 egg omelet" counts eggs, not omelets. */
-function parseDishQuantity(terms: Term[], dish: FoodTerm): Quantity | undefined {
-  const quantity = parseQuantity(terms);
-  if (!quantity || quantity.unit || quantity.count <= 1 || dish.isPlural) return quantity;
-  const countsEggs =
-    terms.some(({ phrase }) => /^egg\b/.test(phrase)) && findPortion(dish.food, 'egg');
-  return countsEggs ? { ...quantity, unit: 'egg' } : quantity;
 }
 
 /** Returns the everyday foods that a mention's `terms` name. The main one takes the quantity. */
@@ -28,13 +20,16 @@ export function matchEverydayFoods(terms: Term[], names: NameIndex): MatchedFood
     .filter((term) => term.kind === 'food')
     .map((term) => {
       const words = [...descriptors, term].flatMap(({ phrase }) => phrase.split(' '));
-      return { ...term, food: names.findByWords(words) ?? term.food };
+      const food = names.findByWords(words) ?? term.food;
+      return { ...term, food: findSugarFreeDrink(food, terms, names) ?? food };
     });
   const dishes = combineFoods(foodTerms, names);
   const mainDish = dishes.find(isMainFood) ?? dishes.at(-1);
-  return dishes.map((dish) => ({
-    food: dish.food,
-    isPlural: dish.isPlural,
-    quantity: dish === mainDish ? parseDishQuantity(terms, dish) : undefined,
-  }));
+  return dishes.map((dish) => {
+    const { food, phrase, isPlural } = dish;
+    if (dish !== mainDish) return { food, phrase, isPlural };
+    const cut = findFractionCut(food, terms, names);
+    if (cut) return { food: cut, phrase, isPlural };
+    return { food, phrase, isPlural, quantity: parseDishQuantity(terms, dish) };
+  });
 }

@@ -1,7 +1,9 @@
 import type { NameIndex } from '../../foods/bundled/nameIndex';
 import type { FoodEntry } from '../../foods/foodEntry';
 import { matchEverydayFoods } from './matchEverydayFoods';
+import type { Mention } from './mentions';
 import type { MatchedFood } from './portionSize';
+import { resolveProteinClaims } from './proteinClaims';
 import { parseQuantity } from './quantity';
 import { isCommonWord } from './spelling';
 import { isNounTerm, type Term } from './terms';
@@ -17,6 +19,8 @@ interface MentionResult {
   /** The text that the matches do not account for. */
   unmatched: string[];
 }
+
+export type MatchedMention = Mention & MentionResult;
 
 /** "My apple watch died" contains a food, but does not describe one. */
 function isMostlyUnknown(terms: Term[]): boolean {
@@ -42,11 +46,11 @@ export async function matchMention(
   if (unknownTerms.length > 0 && canBeFood) {
     const nameTerms = terms.filter((term) => isNounTerm(term) || term.kind === 'descriptor');
     const food = await sources.findCatalogFood(joinTypedWords(nameTerms));
-    if (food)
-      return {
-        matches: [{ food, isPlural: false, quantity: parseQuantity(terms) }],
-        unmatched: [],
-      };
+    if (food) {
+      const phrase = nameTerms.map((term) => term.phrase).join(' ');
+      const quantity = parseQuantity(resolveProteinClaims(terms, food));
+      return { matches: [{ food, phrase, isPlural: false, quantity }], unmatched: [] };
+    }
   }
 
   const matches = isMostlyUnknown(terms) ? [] : matchEverydayFoods(terms, sources.everydayNames);

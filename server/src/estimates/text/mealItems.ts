@@ -1,17 +1,15 @@
 import type { MealItem } from '@weektide/core/records/food';
 import type { EverydayFood } from '../../foods/bundled/recipe';
 import { buildMealItem } from '../buildEstimate';
+import { dropDefaultContents } from './containerDishes';
+import { absorbIngredients, type LinkedMatch } from './dishContents';
+import { getEatenPortion } from './eatenPortion';
 import type { Link } from './grammar';
+import type { MatchedMention } from './matchMention';
 import type { Mention } from './mentions';
-import { getPortion, type MatchedFood } from './portionSize';
-import { isEverydayFood, removeIngredient, substituteIngredient } from './recipeEdits';
+import { getPortion } from './portionSize';
+import { isEverydayFood, removeIngredient } from './recipeEdits';
 import { isQuantityTerm } from './terms';
-
-export interface MatchedMention extends Mention {
-  matches: MatchedFood[];
-}
-
-type LinkedMatch = MatchedFood & { link: Link };
 
 const HOT_DRINK_PATTERN = /\b(coffee|espresso|tea)$/i;
 const DISHES_MADE_WITH_MILK = ['Omelet', 'Scrambled eggs', 'Mashed potato'];
@@ -26,30 +24,13 @@ function groupByDish(mentions: MatchedMention[]): MatchedMention[][] {
   const groups: MatchedMention[][] = [];
   for (const [index, mention] of mentions.entries()) {
     const group = groups.at(-1);
-    const isAddition = mention.link === 'with' || mention.link === 'on';
-    const isInList = group && group.length > 1 && continuesList(mention, mentions[index + 1]?.link);
+    const isAddition = ['with', 'on', 'contents'].includes(mention.link);
+    const hasOpenList = group && group.length > 1 && group.at(-1)?.link !== 'contents';
+    const isInList = hasOpenList && continuesList(mention, mentions[index + 1]?.link);
     if (group && (isAddition || isInList)) group.push(mention);
     else groups.push([mention]);
   }
   return groups;
-}
-
-/** "Latte with skim milk" and "burger on a bun" name an ingredient, which must not count twice. */
-function absorbIngredients([dish, ...additions]: LinkedMatch[]): LinkedMatch[] {
-  if (!dish) return [];
-  let { food } = dish;
-  const sides: LinkedMatch[] = [];
-  for (const addition of additions) {
-    const namesIngredient = addition.link === 'on' || !addition.quantity;
-    const editedFood =
-      namesIngredient &&
-      isEverydayFood(food) &&
-      isEverydayFood(addition.food) &&
-      substituteIngredient(food, addition.food);
-    if (editedFood) food = editedFood;
-    else sides.push(addition);
-  }
-  return [{ ...dish, food }, ...sides];
 }
 
 function applyExclusions(
@@ -81,15 +62,18 @@ export function buildMealItems(
   foodsByPhrase: Map<string, EverydayFood>,
 ): MealItem[] {
   return groupByDish(mentions).flatMap((group, groupIndex) => {
-    const linkedMatches = group.flatMap(({ matches, link }) =>
-      matches.map((match) => ({ ...match, link })),
-    );
+    const linkedMatches = group.flatMap(({ matches, link, terms }) => {
+      const isExtra = terms.some(({ phrase }) => phrase === 'extra');
+      return matches.map((match) => ({ ...match, link, isExtra }));
+    });
     const matches = absorbIngredients(
-      linkedMatches.map((match) => applyExclusions(match, group, foodsByPhrase)),
+      dropDefaultContents(linkedMatches, foodsByPhrase).map((match) =>
+        applyExclusions(match, group, foodsByPhrase),
+      ),
     );
     return matches.map((match, index) => {
       const contextUnits = getContextUnits(match, matches[0] ?? match, groupIndex + index === 0);
-      const { grams, label } = getPortion(match, contextUnits);
+      const { grams, label } = getEatenPortion(match, getPortion(match, contextUnits));
       return buildMealItem(match.food, grams, label);
     });
   });

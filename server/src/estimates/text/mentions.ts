@@ -1,40 +1,23 @@
 import type { EverydayFood } from '../../foods/bundled/recipe';
+import { splitClauses, type Clause } from './clauses';
 import type { Link } from './grammar';
+import { inferNouns } from './impliedNouns';
+import { parseQuantity } from './quantity';
 import { isNounTerm, isQuantityTerm, type Term } from './terms';
 import { MEASURE_UNITS, NUTRIENT_UNITS } from './units';
 
-/** One quantity with the words that it measures, such as "2 fried eggs". `link` precedes it. */
-export interface Mention {
-  link: Link;
-  terms: Term[];
-}
+/** The part of a clause with one quantity and the words that it measures, such as "2 fried eggs". */
+export type Mention = Clause;
+
+const CONJUNCTIONS: Link[] = ['and', 'or', 'with', 'on'];
 
 function hasNumber(terms: Term[]): boolean {
   return terms.some(({ kind }) => kind === 'number');
 }
 
-function splitAtLinks(terms: Term[]): Mention[] {
-  const clauses: Mention[] = [{ link: 'comma', terms: [] }];
-  for (const term of terms) {
-    if (term.kind === 'link') clauses.push({ link: term.link, terms: [] });
-    else clauses.at(-1)?.terms.push(term);
-  }
-  return clauses.filter((clause) => clause.terms.length > 0);
-}
-
-/** Without another noun, a unit or descriptor can be the food: "a 4 oz filet", "with Italian". */
-function inferNoun({ link, terms }: Mention, foodsByPhrase: Map<string, EverydayFood>): Mention {
-  const index = terms.findLastIndex(
-    ({ phrase, kind }) => kind !== 'exclusion' && foodsByPhrase.has(phrase),
-  );
-  const term = terms[index];
-  const food = term && foodsByPhrase.get(term.phrase);
-  if (!food || terms.some(isNounTerm)) return { link, terms };
-  return { link, terms: terms.with(index, { ...term, kind: 'food', food }) };
-}
-
 /** Splits "2 eggs 1 banana" before each quantity, and "rice 100g peas 50g" after each. */
-function splitAtQuantities({ link, terms }: Mention): Mention[] {
+function splitAtQuantities(clause: Clause): Mention[] {
+  const { courseIndex, terms } = clause;
   const areQuantitiesLast =
     !hasNumber(terms.slice(0, terms.findIndex(isNounTerm))) &&
     hasNumber(terms.slice(terms.findLastIndex(isNounTerm)));
@@ -44,37 +27,53 @@ function splitAtQuantities({ link, terms }: Mention): Mention[] {
     return term.kind === 'unit' ? MEASURE_UNITS.has(term.unit) : isQuantityTerm(term);
   };
 
-  const mentions: Mention[] = [];
+  const mentions: Mention[] = [{ ...clause, terms: [] }];
   for (const term of terms) {
     const mention = mentions.at(-1);
     if (mention && !isBoundary(mention.terms, term)) mention.terms.push(term);
-    else mentions.push({ link: mention ? 'comma' : link, terms: [term] });
+    else mentions.push({ link: 'none', courseIndex, terms: [term] });
   }
   return mentions;
 }
 
-/** Whether a mention only continues the last: "chicken, 6 oz", but not "steak and 2 sides". */
-function isFragment({ link, terms }: Mention): boolean {
-  if (terms.some(isNounTerm)) return false;
+/** Whether `terms` are a second count of `previous`: "10 nuggets, 6", but not "2 eggs, x2". */
+function isSecondCount({ link, terms }: Mention, previous: Mention): boolean {
+  if (link === 'none' || terms.some(({ stopWords }) => stopWords.includes('x'))) return false;
+  const quantity = parseQuantity(terms);
+  if (!quantity || quantity.unit || quantity.count < 1 || !hasNumber(terms)) return false;
+  return (parseQuantity(previous.terms)?.count ?? 1) > 1;
+}
+
+/** Whether `mention` only continues `previous`: "chicken, 6 oz", but not "steak and 2 sides". */
+function isFragment(mention: Mention, previous: Mention): boolean {
+  const { link, terms, verbTerm } = mention;
+  if (terms.some(isNounTerm) || isSecondCount(mention, previous)) return false;
+  if (verbTerm)
+    return (
+      verbTerm.verb === 'ate' &&
+      !terms.some((term) => isQuantityTerm(term) || term.kind === 'length')
+    );
   const statesNutrient = terms.some(
     (term) => term.kind === 'unit' && NUTRIENT_UNITS.includes(term.unit),
   );
-  return link === 'comma' || statesNutrient || !terms.some(isQuantityTerm);
+  return !CONJUNCTIONS.includes(link) || statesNutrient || !terms.some(isQuantityTerm);
 }
 
 function mergeFragments(mentions: Mention[]): Mention[] {
   const merged: Mention[] = [];
-  for (const { link, terms } of mentions) {
+  for (const mention of mentions) {
     const previous = merged.at(-1);
-    if (previous && isFragment({ link, terms })) previous.terms.push(...terms);
-    else merged.push({ link, terms: [...terms] });
+    if (previous && isFragment(mention, previous)) previous.terms.push(...mention.terms);
+    else merged.push({ ...mention, terms: [...mention.terms] });
   }
   return merged;
 }
 
 export function splitMentions(terms: Term[], foodsByPhrase: Map<string, EverydayFood>): Mention[] {
-  const clauses = splitAtLinks(terms).map((clause) => inferNoun(clause, foodsByPhrase));
-  return mergeFragments(clauses.flatMap(splitAtQuantities)).filter(({ terms }) =>
-    terms.some((term) => isNounTerm(term) || isQuantityTerm(term)),
+  const clauses = inferNouns(splitClauses(terms), foodsByPhrase);
+  return mergeFragments(clauses.flatMap(splitAtQuantities)).filter(
+    // Only the first mention can be a fragment, having nothing to continue.
+    ({ terms }, index) =>
+      index > 0 || terms.some((term) => isNounTerm(term) || isQuantityTerm(term)),
   );
 }

@@ -30,6 +30,9 @@ test.each([
   ['3 eggs at 8', 150],
   ['7:30am 3 eggs', 150],
   ['2. an egg', 50],
+  ['2 out of 3 eggs', 100],
+  ['a box of 6 eggs', 300],
+  ['2 eggs, x2', 200],
 ])('the count in "%s" weighs %d g', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toEqual({ Egg: expectedGrams });
 });
@@ -49,7 +52,11 @@ test.each([
   ['1/2 c. rice', 79],
   ['4 oz. rice', 113],
   ['4 tbsp rice', 40],
+  ['4 T rice', 40],
+  ['3 t rice', 10],
+  ['2 of the 100 g pots of rice', 200],
   ['260 calories of rice', 200],
+  ['rice 1088kj', 200],
 ])('the measure in "%s" weighs %d g', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toEqual({ 'White rice': expectedGrams });
 });
@@ -61,6 +68,15 @@ test.each([
   ['a small banana', { Banana: 84 }],
   ['slice of pizza', { 'Cheese pizza': 110 }],
   ['half a pizza', { 'Cheese pizza': 320 }],
+  ['12 inch pizza', { 'Cheese pizza': 640 }],
+  ['half a 6" pizza', { 'Cheese pizza': 80 }],
+  ['2 slices of a 12 inch pizza', { 'Cheese pizza': 220 }],
+  ['12 inch turkey sub', { 'Turkey sub': 430 }],
+  ['1/2 chicken', { 'Half chicken': 330 }],
+  ['1/4 rotisserie chicken', { 'Chicken leg quarter': 160 }],
+  ['half my chicken', { Chicken: 43 }],
+  ['1/2 chicken breast', { 'Chicken breast': 60 }],
+  ['8 ct nuggets', { 'Chicken nuggets': 128 }],
   ['apple slices', { Apple: 190 }],
   ['3 egg omelette', { Omelet: 174 }],
   ['12 oz coke', { Cola: 370 }],
@@ -68,13 +84,73 @@ test.each([
   expect(await estimateGrams(text)).toEqual(expectedGrams);
 });
 
-test('the grams of "30g protein shake" are its protein', async () => {
-  const estimate = await estimator.estimate(
-    { text: '30g protein shake' },
-    new AbortController().signal,
-  );
+test.each([
+  ['30g protein shake', 30],
+  ['two 30g protein shakes', 60],
+  ['20g protein bar', 20],
+  ['30 g protein bar', 30],
+  ['20g protein yogurt', 20],
+])('the grams of "%s" are protein, %d g in all', async (text, expectedProteinG) => {
+  const estimate = await estimator.estimate({ text }, new AbortController().signal);
 
-  expect(estimate.proteinG).toBe(30);
+  expect(estimate.proteinG).toBe(expectedProteinG);
+});
+
+test.each([
+  ['60g protein bar', 60],
+  ['20g of protein bar', 20],
+  ['150g protein yogurt', 150],
+  ['15g protein powder', 15],
+  ['30g skyr', 30],
+])('the grams of "%s" are its weight', async (text, expectedGrams) => {
+  expect(Object.values(await estimateGrams(text))).toEqual([expectedGrams]);
+});
+
+test.each([
+  ['5 bean chilli', { 'Vegetarian chili': 255 }],
+  ['3 bean salad', { 'Bean salad': 180 }],
+  ['three cheese omelette', { 'Cheese omelet': 145 }],
+  ['a slice of 4 cheese pizza', { 'Cheese pizza': 110 }],
+  ['7 layer dip', { 'Seven-layer dip': 70 }],
+  ['2 minute noodles', { 'Instant noodles': 450 }],
+  ['5 guys cheeseburger', { Cheeseburger: 180 }],
+])('the number in "%s" is part of a name', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+test.each([
+  ['2 cheese omelettes', { 'Cheese omelet': 290 }],
+  ['3 cheese pizza slices', { 'Cheese pizza': 330 }],
+  ['2 cheese sandwich', { 'Cheese sandwich': 210 }],
+])('the number in "%s" is a count', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+test.each([
+  ['egg, 2 rashers, toast', { Egg: 50, 'Back bacon': 46, Toast: 26 }],
+  ['2 rashers 1 egg', { 'Back bacon': 46, Egg: 50 }],
+  ['bacon, 4 rashers', { Bacon: 34 }],
+])('the rashers in "%s" count once', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+test.each([
+  ['muller light yoghurt', 'Light yogurt'],
+  ['yopro strawberry yoghurt', 'Fat-free Greek yogurt'],
+  ['huel shake', 'Nutrition shake'],
+  ['ensure protein shake', 'Nutrition shake'],
+  ['special k cereal', 'Special K'],
+])('the brand and noun of "%s" are one item', async (text, expectedName) => {
+  expect(Object.keys(await estimateGrams(text))).toEqual([expectedName]);
+});
+
+test.each([
+  ['zero sugar coke', 'Diet cola'],
+  ['no sugar dr pepper', 'Diet cola'],
+  ['gatorade zero sugar', 'Sugar-free sports drink'],
+  ['no added sugar squash', 'Sugar-free squash (diluted)'],
+])('"%s" is the sugar-free drink', async (text, expectedName) => {
+  expect(Object.keys(await estimateGrams(text))).toEqual([expectedName]);
 });
 
 test.each([
@@ -97,6 +173,7 @@ test.each([
   ['coffee with half and half', ['Coffee', 'Half and half']],
   ['cheese and crackers', ['Cheddar', 'Crackers']],
   ['chicken and avocado wrap', ['Wrap (chicken, avocado)']],
+  ['salmon and avocado sushi', ['Sushi (salmon, avocado)']],
   ['mango yogurt', ['Plain yogurt (mango)']],
   ['toast yogurt', ['Toast', 'Plain yogurt']],
   ['eggs, scrambled', ['Scrambled eggs']],
@@ -119,6 +196,9 @@ test.each([
   ['sandwich and chips', 'Potato chips'],
   ['chips and salsa', 'Tortilla chips'],
   ['beans on toast', 'Baked beans'],
+  ['pint of squash', 'Fruit squash (diluted)'],
+  ['orange squash', 'Fruit squash (diluted)'],
+  ['roast squash and a glass of wine', 'Summer squash'],
 ])('the regional name in "%s" is %s', async (text, expectedName) => {
   expect(await estimateGrams(text)).toHaveProperty(expectedName);
 });

@@ -1,27 +1,36 @@
 import { roundToDecimals } from '@weektide/core/units/decimal';
 import pluralize from 'pluralize';
-import { splitWords, tokenizeText } from '../../foods/bundled/tokens';
+import { tokenizeText } from '../../foods/bundled/tokens';
 import type { FoodEntry, Portion } from '../../foods/foodEntry';
 import type { Quantity } from './quantity';
-import { FACTOR_BY_SIZE, MEASURE_UNITS, NUTRIENT_UNITS } from './units';
-import { findPiecePortion, findPortion, getUnitGrams, getUsualPortion } from './unitWeights';
+import { EXACT_UNITS, FACTOR_BY_SIZE, MEASURE_UNITS } from './units';
+import {
+  findPiecePortion,
+  findPortion,
+  getUnitGrams,
+  getUsualPortion,
+  isDrink,
+} from './unitWeights';
 
 export interface MatchedFood {
   food: FoodEntry;
+  /** The normalized words that name the food in the description. */
+  phrase: string;
   /** Whether the description names the food in the plural. */
   isPlural: boolean;
   quantity?: Quantity;
+  /** How much of the serving a later remark says was eaten or left. */
+  revision?: { quantity: Quantity; isLeftover: boolean };
 }
 
-/** A size word does not scale these: a large 200 g potato weighs 200 g. */
-const EXACT_UNITS = new Set(['g', 'kg', 'oz', 'lb', 'ml', 'cl', 'l', 'fl oz', ...NUTRIENT_UNITS]);
 const UNINFLECTED_UNITS = new Set([...EXACT_UNITS, ...FACTOR_BY_SIZE.keys(), 'tsp', 'tbsp']);
 const IMPLIED_PLURAL_COUNT = 2;
-const MIN_ADVERTISED_PROTEIN_G = 15;
 
-function formatLabel(count: number, size: string | undefined, unit: string): string {
+export function formatLabel(count: number, size: string | undefined, unit: string): string {
   const noun = count > 1 && !UNINFLECTED_UNITS.has(unit) ? pluralize(unit) : unit;
-  return [String(roundToDecimals(count, 2)), size, noun].filter(Boolean).join(' ');
+  return [String(roundToDecimals(count, 2)), size, noun === 'kj' ? 'kJ' : noun]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns what a bare count counts: pieces in "3 falafel", servings in "half my fries". */
@@ -36,15 +45,9 @@ function inferUnit({ food, isPlural }: MatchedFood, count: number): string {
   return findPiecePortion(food)?.unit ?? 'serving';
 }
 
-/** A drink's ounces are fluid, and the grams of "a 30 g protein shake" are its protein. */
-function disambiguateUnit(food: FoodEntry, count: number, unit: string): string {
-  if (unit === 'oz' && findPortion(food, 'fl oz')) return 'fl oz';
-  const isProteinClaim =
-    unit === 'g' &&
-    splitWords(food.name).includes('protein') &&
-    count >= MIN_ADVERTISED_PROTEIN_G &&
-    count < getUsualPortion(food).grams / 2;
-  return isProteinClaim ? 'g protein' : unit;
+/** A drink's ounces are fluid. */
+function disambiguateUnit(food: FoodEntry, unit: string): string {
+  return unit === 'oz' && isDrink(food) ? 'fl oz' : unit;
 }
 
 function getStatedPortion(match: MatchedFood, quantity: Quantity): Portion {
@@ -54,9 +57,7 @@ function getStatedPortion(match: MatchedFood, quantity: Quantity): Portion {
   if (sizedPortion)
     return { label: formatLabel(count, undefined, size), grams: count * sizedPortion.unitGrams };
 
-  const unit = quantity.unit
-    ? disambiguateUnit(food, count, quantity.unit)
-    : inferUnit(match, count);
+  const unit = quantity.unit ? disambiguateUnit(food, quantity.unit) : inferUnit(match, count);
   if (unit === 'serving' && count === 1 && !size) return getUsualPortion(food);
   const scalingSize = EXACT_UNITS.has(unit) ? undefined : size;
   const factor = FACTOR_BY_SIZE.get(scalingSize ?? 'medium') ?? 1;
@@ -67,7 +68,7 @@ function getStatedPortion(match: MatchedFood, quantity: Quantity): Portion {
 }
 
 /**
- * Returns the amount eaten. Without a stated quantity, that is the food's portion in the first of
+ * Returns the amount served. Without a stated quantity, that is the food's portion in the first of
  * `contextUnits` that it has, or else its usual portion.
  */
 export function getPortion(match: MatchedFood, contextUnits: string[]): Portion {

@@ -29,7 +29,9 @@ function readQuantities(terms: Term[]): Quantity[] {
 /** Returns the quantity that a mention's `terms` state, if any. A weight overrides other units. */
 export function parseQuantity(terms: Term[]): Quantity | undefined {
   const size = terms.find(({ kind }) => kind === 'size')?.phrase;
-  const quantities = readQuantities(terms.filter(({ kind }) => kind !== 'size'));
+  const quantities = readQuantities(
+    terms.filter(({ kind }) => kind !== 'size' && kind !== 'length'),
+  );
   const primary =
     quantities.find(({ unit }) => unit && GRAMS_BY_MASS_UNIT.has(unit)) ??
     quantities.find(({ unit }) => unit) ??
@@ -43,4 +45,9 @@ export function parseQuantity(terms: Term[]): Quantity | undefined {
     .filter((quantity) => quantity === primary || isPerPiece || !quantity.unit)
     .reduce((product, quantity) => product * quantity.count, 1);
   return { count, unit: primary.unit, size };
+}
+
+/** Whether `quantity` is a share of a food, such as "half", rather than an amount of it. */
+export function isFraction({ count, unit }: Quantity): boolean {
+  return count < 1 && !unit;
 }

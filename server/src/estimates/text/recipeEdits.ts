@@ -25,11 +25,11 @@ export function isEverydayFood(food: FoodEntry): food is EverydayFood {
   return 'ingredients' in food;
 }
 
-function isInCategory({ name, aliases }: EverydayFood, noun: string): boolean {
+export function isInCategory({ name, aliases }: EverydayFood, noun: string): boolean {
   return [name.toLowerCase(), ...aliases].some((alias) => alias.split(' ').at(-1) === noun);
 }
 
-function areInterchangeable(first: EverydayFood, second: EverydayFood): boolean {
+export function areInterchangeable(first: EverydayFood, second: EverydayFood): boolean {
   return (
     first.id === second.id ||
     CATEGORY_NOUNS.some((noun) => isInCategory(first, noun) && isInCategory(second, noun))

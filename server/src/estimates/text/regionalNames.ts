@@ -30,6 +30,11 @@ const RULES = [
     context: /snag|sausage roll|pie|chip|burger|hot dog/,
     meaning: 'ketchup',
   },
+  {
+    phrase: 'squash',
+    context: /(glass|pint|ml|bottle|drank|diet|sugar free|(added|no|zero) sugar) squash/,
+    meaning: 'fruit squash',
+  },
 ];
 
 /** Reads "chips" as fries beside steak and as tortilla chips beside salsa. */

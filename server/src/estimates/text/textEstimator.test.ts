@@ -114,7 +114,9 @@ test('each everyday food is found by its own name', async () => {
 test('any text yields null or a valid estimate', async () => {
   const fragments =
     `0 2 1/0 ½ 1e99 99999999999 2-3 .5 a half and with on no or , \n ( g cup slice kcal protein each large
-    egg water cheese burger bun sandwich omelet quince xq __proto__ 🍕`.split(/ +/);
+    egg water cheese burger bun sandwich omelet ate left only of the : quince xq __proto__ 🍕`.split(
+      / +/,
+    );
   const description = fc.oneof(
     fc.string({ unit: 'binary', maxLength: MAX_DESCRIPTION_LENGTH / 2, size: 'max' }),
     fc.string({ maxLength: MAX_DESCRIPTION_LENGTH, size: 'max' }),

@@ -7,13 +7,16 @@ import { buildEstimate } from '../buildEstimate';
 import type { TextEstimator } from '../estimator';
 import { capitalizeText } from './capitalizeText';
 import { joinFillings } from './compounds';
+import { linkContents } from './contentLists';
+import { dropFalseCounts } from './counts';
 import { buildLexicon } from './lexicon';
-import { matchMention, type FoodSources } from './matchMention';
-import { buildMealItems, type MatchedMention } from './mealItems';
+import { matchMention, type FoodSources, type MatchedMention } from './matchMention';
+import { buildMealItems } from './mealItems';
 import { splitMentions } from './mentions';
 import { resolveNegations } from './negations';
+import { readTerms } from './readTerms';
 import { resolveRegionalNames } from './regionalNames';
-import { readTerms } from './terms';
+import { resolveRemarks } from './remarks';
 
 type ImportedFoodSearch = (query: string) => Promise<FoodEntry[]>;
 
@@ -61,21 +64,22 @@ export function createTextEstimator(
     async estimate(input, signal) {
       const text = input.text.trim();
       const terms = resolveNegations(resolveRegionalNames(readTerms(text, lexicon), foodsByPhrase));
-      const mentions = splitMentions(joinFillings(terms), foodsByPhrase);
+      const linkedTerms = linkContents(text, dropFalseCounts(joinFillings(terms)));
+      const mentions = splitMentions(linkedTerms, foodsByPhrase);
       if (mentions.length > MAX_MEAL_ITEM_COUNT) return null;
 
       const sources = createFoodSources(bundledFoods, searchImportedFoods);
       const matchedMentions: MatchedMention[] = [];
-      const unmatched: string[] = [];
       // In sequence, so that one description holds at most one database connection.
       for (const mention of mentions) {
         signal.throwIfAborted();
         const result = await matchMention(text, mention.terms, sources);
-        matchedMentions.push({ ...mention, matches: result.matches });
-        unmatched.push(...result.unmatched);
+        matchedMentions.push({ ...mention, ...result });
       }
 
-      const items = buildMealItems(matchedMentions, foodsByPhrase).filter(
+      const resolvedMentions = resolveRemarks(text, matchedMentions);
+      const unmatched = resolvedMentions.flatMap((mention) => mention.unmatched);
+      const items = buildMealItems(resolvedMentions, foodsByPhrase).filter(
         ({ grams }) => grams !== 0,
       );
       return buildEstimate(getMealName(text, items, unmatched), items, unmatched);

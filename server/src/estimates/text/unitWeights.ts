@@ -1,3 +1,4 @@
+import { KJ_PER_KCAL } from '@weektide/core/units/energy';
 import { numericQuantity } from 'numeric-quantity';
 import { splitWords } from '../../foods/bundled/tokens';
 import type { FoodEntry, Portion } from '../../foods/foodEntry';
@@ -19,7 +20,7 @@ export interface ParsedPortion extends Portion {
 const DEFAULT_PORTION: Portion = { label: '100 g', grams: 100 };
 const DEFAULT_GRAMS_PER_ML = 1;
 
-function parsePortion(portion: Portion): ParsedPortion {
+export function parsePortion(portion: Portion): ParsedPortion {
   const [numeral = '', word = 'serving'] = splitWords(portion.label);
   const count = numericQuantity(numeral);
   if (!(count > 0)) return { ...portion, unit: 'serving', unitGrams: portion.grams };
@@ -34,9 +35,13 @@ export function findPortion(food: FoodEntry, unit: string): ParsedPortion | unde
   return food.portions.map(parsePortion).find((portion) => portion.unit === unit);
 }
 
+export function isDrink(food: FoodEntry): boolean {
+  return findPortion(food, 'fl oz') !== undefined;
+}
+
 /** Returns the first portion that is counted, such as "1 slice", rather than measured. */
 export function findPiecePortion(food: FoodEntry): ParsedPortion | undefined {
-  if (findPortion(food, 'fl oz')) return undefined;
+  if (isDrink(food)) return undefined;
   return food.portions.map(parsePortion).find(({ unit }) => !MEASURE_UNITS.has(unit));
 }
 
@@ -51,6 +56,7 @@ function getGramsPerMl(food: FoodEntry): number {
 /** Returns the weight of one `unit` of `food`. */
 export function getUnitGrams(food: FoodEntry, unit: string): number {
   if (unit === 'kcal') return 100 / food.per100G.kcal;
+  if (unit === 'kj') return 100 / (food.per100G.kcal * KJ_PER_KCAL);
   if (unit === 'g protein') return 100 / food.per100G.proteinG;
 
   const grams =

@@ -107,6 +107,19 @@ const PIECE_UNITS =
   stick strip wedge`.split(/\s+/);
 
 /** As in "a 100 calorie pack". */
-export const NUTRIENT_UNITS = ['kcal', 'g protein'];
+export const NUTRIENT_UNITS = ['kcal', 'kj', 'g protein'];
 
 export const UNITS = [...MEASURE_UNITS, ...PIECE_UNITS, ...NUTRIENT_UNITS];
+
+/** A size word does not scale these: a large 200 g potato weighs 200 g. */
+export const EXACT_UNITS = new Set([
+  'g',
+  'kg',
+  'oz',
+  'lb',
+  'ml',
+  'cl',
+  'l',
+  'fl oz',
+  ...NUTRIENT_UNITS,
+]);

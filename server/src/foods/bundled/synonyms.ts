@@ -18,6 +18,7 @@ const VARIANT_LISTS = {
   tsp: 'teaspoon teaspoonful',
   spoon: 'spoonful',
   kcal: 'cal calorie',
+  kj: 'kilojoule',
   piece: 'pc pce halves',
   can: 'tin',
   packet: 'pack pkt sachet package pouch',

@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { loadBundledFoods } from '../../foods/bundled/bundledFoods';
+import { createTextEstimator } from './textEstimator';
+
+const estimator = createTextEstimator(loadBundledFoods(), async () => []);
+
+/** Returns the rounded grams of each item by its name. */
+async function estimateGrams(text) {
+  const { items } = await estimator.estimate({ text }, new AbortController().signal);
+  return Object.fromEntries(items.map(({ name, grams }) => [name, Math.round(grams)]));
+}
+
+test.each([
+  [
+    'sandwich: 2 slices bread, 2 slices ham, 1 slice cheese',
+    { 'White bread': 56, Ham: 50, Cheddar: 21 },
+  ],
+  ['sandwich with 100 g turkey', { 'Sandwich bread': 58, 'Roast turkey': 100 }],
+  ['smoothie (1 banana, 1 cup milk)', { Banana: 120, 'Milk (2%)': 244 }],
+])('the contents of "%s" replace the default ones', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+// An omelet weighs 58 g per egg.
+test.each([
+  ['omelette with 3 eggs', { Omelet: 174 }],
+  ['omelette (3 eggs, cheese, ham) and toast', { Omelet: 174, Cheddar: 21, Ham: 56, Toast: 26 }],
+])('the eggs of "%s" size the omelet', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+test('a measured main ingredient replaces that of the recipe', async () => {
+  // The sandwich weighs 135 g, with 56 g of turkey.
+  expect(await estimateGrams('turkey sandwich with 4 oz turkey')).toEqual({
+    'Turkey sandwich (turkey listed separately)': 79,
+    'Roast turkey': 113,
+  });
+});
+
+test.each([
+  ['turkey sandwich with extra turkey', { 'Turkey sandwich': 135 }],
+  ['mac and cheese with a glass of milk', { 'Macaroni and cheese': 220 }],
+  ['chicken salad with 6 chicken nuggets', { 'Chicken salad': 112 }],
+  ['sandwich with chips', { 'Ham and cheese sandwich': 135 }],
+  ['chili: 200g, kidney beans: 100g', { Chili: 200 }],
+])('the dish in "%s" keeps its recipe', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toMatchObject(expectedGrams);
+});
