@@ -24,7 +24,7 @@ export interface ImportAnswers {
 
 export interface ImportQuestion {
   key: keyof ImportAnswers;
-  /** The first ambiguous cell. */
+  /** The first ambiguous weight or date. */
   example: string;
 }
 

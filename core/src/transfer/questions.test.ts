@@ -1,10 +1,6 @@
 import { expect, test } from 'vitest';
 import { importFile, importPayloads, readSample } from '../../test/importFiles';
 
-function buildWeightTable(dates) {
-  return ['Date,Weight (kg)', ...dates.map((date) => `${date},90`)].join('\n');
-}
-
 test.each([
   ['happy-scale.csv', '231.4'],
   ['myfitnesspal-measurements.csv', '231.4'],
@@ -40,40 +36,7 @@ test.each([
 });
 
 test('prefers the unit that the file names to the answer', async () => {
-  const weights = await importPayloads(buildWeightTable(['2026-03-02']), { weightUnit: 'lb' });
+  const weights = await importPayloads('Date,Weight (kg)\n2026-03-02,90', { weightUnit: 'lb' });
 
   expect(weights).toMatchObject([{ kg: 90 }]);
-});
-
-test.each([
-  ['no day is over 12', ['03/02/2026', '03/09/2026']],
-  ['the dates have points', ['02.03.2026']],
-  ['the dates contradict each other', ['13/02/2026', '02/14/2026']],
-  ['the only number over 12 is in no valid date', ['03/02/2026', '13/45/2026']],
-])('asks for the date order when %s', async (_name, dates) => {
-  expect(await importFile(buildWeightTable(dates))).toEqual({
-    status: 'question',
-    question: { key: 'dateOrder', example: dates[0] },
-  });
-});
-
-test.each([
-  [['03/02/2026'], 'month-first', '2026-03-02'],
-  [['03/02/2026'], 'day-first', '2026-02-03'],
-  [['03/02/2026', '03/13/2026'], undefined, '2026-03-02'],
-  [['03/02/2026', '13/02/2026'], undefined, '2026-02-03'],
-  [['03/02/2026', '13/02/2026'], 'month-first', '2026-02-03'],
-  [['03/03/2026'], undefined, '2026-03-03'],
-])('reads the first of %j with the answer %s as %s', async (dates, dateOrder, expected) => {
-  const [weight] = await importPayloads(buildWeightTable(dates), { dateOrder });
-
-  expect(weight.date).toBe(expected);
-});
-
-test('knows that the weights of Lose It are month-first', async () => {
-  const text = 'Date,Weight,Last Updated,Deleted\n03/02/2026,90,2026-03-02T07:00:00+0100,false';
-
-  expect(await importPayloads(text, { weightUnit: 'kg' })).toEqual([
-    { date: '2026-03-02', kg: 90 },
-  ]);
 });

@@ -61,6 +61,11 @@ export function parseEpochDay(text: string, dateOrder: DateOrder): number | null
     : buildEpochDay(year, Number(second), Number(first));
 }
 
+/** Returns a date such as 03/02/2026 in `text`, a result of `foldText`, without weekday or time. */
+export function findYearLastDate(text: string): string | undefined {
+  return YEAR_LAST.exec(text)?.[0].replace(/^\D+/, '');
+}
+
 /** Returns the order that `text`, a result of `foldText`, proves. Null if the order is irrelevant. */
 export function inferDateOrder(text: string): DateOrder | 'ambiguous' | null {
   const match = YEAR_LAST.exec(text);

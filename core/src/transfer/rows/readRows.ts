@@ -1,8 +1,8 @@
 import { toEpochDay } from '../../calendar/calendarDate';
 import { getCalendarDate } from '../../calendar/timeZone';
 import { findThousandsMarks } from '../cells/quantity';
+import { resolveDateOrder } from '../dateOrder';
 import { ROWS_PER_BATCH, type ImportOptions } from '../importTypes';
-import { resolveDateOrder } from '../questions';
 import { getCell, type Table } from '../table/readTable';
 import { createZoneConverter } from '../zoneConverter';
 import { createRowReader, type RowResult } from './readRow';
@@ -12,13 +12,15 @@ import type { RowContext } from './rowContext';
 function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions): RowContext {
   const { columns, commentUnit, rows } = table;
   const amountColumn = table.logTypes.includes('water') ? columns.water : columns.energy;
+  const today = getCalendarDate(now, timeZone);
+  const currentYear = Number(today.slice(0, 4));
   return {
     columns,
     commentUnit,
-    todayEpochDay: toEpochDay(getCalendarDate(now, timeZone)),
+    todayEpochDay: toEpochDay(today),
     timeZone,
     zones: createZoneConverter(),
-    dateOrder: resolveDateOrder(table, answers.dateOrder),
+    dateOrder: resolveDateOrder(table, answers.dateOrder, currentYear),
     weightUnit: answers.weightUnit,
     hasDecimalWeights: isDecimalColumn(
       rows.map((row) => getCell(row, columns.weight ?? columns.amount)),
