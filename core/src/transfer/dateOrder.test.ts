@@ -57,7 +57,7 @@ test('skips the one date that contradicts the answer', async () => {
 
   expect(result).toMatchObject({
     records: ['2026-03-02', '2026-03-09', '2026-04-06', '2026-05-04'].map((id) => ({ id })),
-    skippedRows: [{ location: 'Line 5' }],
+    skippedRows: [{ reason: '“14/6/2026” has the day and month in the other order.' }],
   });
 });
 

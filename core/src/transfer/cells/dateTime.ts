@@ -1,5 +1,5 @@
 import { millisecondsInMinute, secondsInDay } from 'date-fns/constants';
-import type { DateOrder } from '../importTypes';
+import { DATE_ORDERS, type DateOrder } from '../importTypes';
 import { parseEpochDay } from './date';
 import { foldText } from './text';
 import { parseTime } from './time';
@@ -48,4 +48,8 @@ export function parseDateTime(cell: string, dateOrder: DateOrder): DateTime | nu
 
   const timeMs = parseTime(timeMatch[1] ?? '');
   return timeMs === null ? null : { epochDay, timeMs, offsetMs: parseOffsetMs(timeMatch) };
+}
+
+export function isDate(cell: string): boolean {
+  return DATE_ORDERS.some((dateOrder) => parseDateTime(cell, dateOrder) !== null);
 }

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { fromEpochDay } from '../../calendar/calendarDate';
-import { parseDateTime } from '../cells/dateTime';
+import { isDate, parseDateTime } from '../cells/dateTime';
 import { parseTime } from '../cells/time';
 import { quoteCell, RowError } from '../importErrors';
 import type { CsvRow } from '../table/csvRows';
@@ -13,7 +13,13 @@ export function readRowDate(row: CsvRow, context: RowContext): DatedRow {
   const cell = getCell(row, columns.date);
   if (cell === '') throw new RowError('There is no date.');
   const dateTime = parseDateTime(cell, context.dateOrder);
-  if (!dateTime) throw new RowError(`${quoteCell(cell)} isn't a date with a day, month and year.`);
+  if (!dateTime) {
+    throw new RowError(
+      isDate(cell)
+        ? `${quoteCell(cell)} has the day and month in the other order.`
+        : `${quoteCell(cell)} isn't a date with a day, month and year.`,
+    );
+  }
 
   let epochDay = dateTime.epochDay;
   let timeMs = parseTime(getCell(row, columns.time)) ?? dateTime.timeMs;
