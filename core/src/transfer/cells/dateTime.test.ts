@@ -37,6 +37,9 @@ test.each([
   ['Mar 2, 2026 at 6:40:00\u202fp.m.', 18 * 60 + 40],
   ['2026-03-02 12:05 AM', 5],
   ['2026-03-02 12:05 PM', 12 * 60 + 5],
+  ['02/03/2026 9:00 PM EST', 21 * 60],
+  ['2026-03-02 07:00 (CEST)', 7 * 60],
+  ['02.03.2026 21:00 Uhr', 21 * 60],
   ['46083.75', 18 * 60],
 ])('reads the time of %s', (cell, expectedMinutes) => {
   expect(parseDateTime(cell, 'day-first')).toEqual({
@@ -53,6 +56,8 @@ test.each([
   ['-05:00', -300],
   [' +05:45', 345],
   [' GMT+2', 120],
+  [' (UTC)', 0],
+  [' GMT+1100 (AEDT)', 660],
 ])('reads the offset %j', (suffix, expectedMinutes) => {
   const { offsetMs } = parseDateTime(`2026-03-02T18:40:00${suffix}`, 'day-first');
 

@@ -9,9 +9,12 @@ const MAX_DATE_TIME_LENGTH = 80;
 /** A spreadsheet's day count, from 1982 to 2064. */
 const SERIAL_DATE = /^([345]\d{4})(?:[.,](\d+))?$/;
 const SERIAL_DATE_OF_EPOCH = 25_569;
-/** Captures a trailing time, a name for UTC, and the sign, hours and minutes of an offset. */
+/**
+ * Captures a trailing time, a name for UTC, and the sign, hours and minutes of an offset. Ignores
+ * words after them, such as "EST": an abbreviation can stand for several zones.
+ */
 const TIME_SUFFIX =
-  /(\d{1,2}:\d{2}[\d:.,]*(?: ?[ap]\.? ?m\.?)?) ?(z|utc|gmt)?(?:([+-])([01]?\d):?(\d{2})?)?$/;
+  /(\d{1,2}:\d{2}[\d:.,]*(?: ?[ap]\.? ?m\.?)?) ?\(?(z|utc|gmt)?(?:([+-])([01]?\d):?(\d{2})?)?\)?(?: \D+)?$/;
 
 export interface DateTime {
   epochDay: number;

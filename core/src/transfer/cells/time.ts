@@ -3,10 +3,13 @@ import { foldText } from './text';
 
 /** 19:15, 19:15:30.482, 19h15, 7.15 pm, 7 p.m. */
 const TIME = /^(\d{1,2})(?:[:.h](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m\.?)?$/;
+/** EST, (CEST), ET. Not GMT, which states an offset. */
+const ZONE_ABBREVIATION = / \(?(?!gmt)[a-z]{1,3}t\)?$/;
 
 /** Returns the milliseconds from midnight to the time in `cell`, or null if it holds no time. */
 export function parseTime(cell: string): number | null {
-  const [, hourText, minuteText, secondText, period] = TIME.exec(foldText(cell)) ?? [];
+  const text = foldText(cell).replace(ZONE_ABBREVIATION, '');
+  const [, hourText, minuteText, secondText, period] = TIME.exec(text) ?? [];
   if (minuteText === undefined && period === undefined) return null;
 
   const writtenHour = Number(hourText);

@@ -65,6 +65,12 @@ test('puts a dose with no time at noon', async () => {
   expect(doses).toMatchObject([{ takenAt: '2026-03-02T17:00:00.000Z' }]);
 });
 
+test('keeps a time with a zone abbreviation as written', async () => {
+  const doses = await importPayloads(buildShotTable({ time: '9:00 PM EST' }));
+
+  expect(doses).toMatchObject([{ takenAt: '2026-03-03T02:00:00.000Z' }]);
+});
+
 test('reads a table whose time is in UTC and whose dose has its own columns', async () => {
   const header = 'Medication,Dosage,Dose Unit,Administration Type,Injection Site,Taken At (UTC)';
 
