@@ -10,6 +10,7 @@ import { convertFromKg, splitIntoStoneAndPounds } from '../units/weight';
 import { FORMULA_PATTERN } from './formulaEscape';
 import type { LogRecord, TypedRecord } from './importTypes';
 import { formatRecordsFile, RECORDS_FILE_NAME } from './recordsFile';
+import { MEAL_EXPORT_HEADER } from './table/headerNames';
 import { createZoneConverter, formatClockTime, type ZoneConverter } from './zoneConverter';
 
 /** Without it, Excel reads UTF-8 as the system's code page. */
@@ -21,19 +22,7 @@ const LOG_TABLES: Record<LogType, { fileName: string; header: string[] }> = {
     fileName: 'doses.csv',
     header: ['Date', 'Time', 'Time zone', 'Medication', 'Form', 'Dose (mg)', 'Site'],
   },
-  meal: {
-    fileName: 'meals.csv',
-    header: [
-      'Date',
-      'Meal',
-      'Name',
-      'Calories',
-      'Protein (g)',
-      'Carbs (g)',
-      'Fat (g)',
-      'Fiber (g)',
-    ],
-  },
+  meal: { fileName: 'meals.csv', header: MEAL_EXPORT_HEADER },
   sideEffect: { fileName: 'side-effects.csv', header: ['Date', 'Symptom', 'Severity', 'Note'] },
   water: { fileName: 'water.csv', header: ['Date', 'Water (ml)'] },
   weight: {

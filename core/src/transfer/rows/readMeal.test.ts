@@ -68,6 +68,10 @@ test.each([
 test.each([
   ['Walking,Exercise,120,', 'This is exercise, not food.'],
   ['Total,,1800,90', 'This is a total of other rows.'],
+  ['Total,Breakfast,230,15', 'This is a total of other rows.'],
+  ['Sub-total:,Breakfast,230,15', 'This is a total of other rows.'],
+  ['Lunch total,Lunch,230,15', 'This is a total of other rows.'],
+  [',Total for the day,1800,90', 'This is a total of other rows.'],
   ['Egg,Lunch,n/a,6', 'Calories: there is no value.'],
   ['Egg,Lunch,"46,800",6', 'Calories: 46800 kcal is outside 0–5000 kcal.'],
   ['Egg,Lunch,78,lots', "Protein: “lots” isn't an amount in g."],
@@ -76,3 +80,12 @@ test.each([
 
   expect(result).toMatchObject({ records: [], skippedRows: [{ reason }] });
 });
+
+test.each(['Fage Total', 'Total 0%', 'Total breakfast cereal'])(
+  'keeps the food %s',
+  async (name) => {
+    const meals = await importPayloads(`Date,Meal,Food,Calories\n2026-03-02,Breakfast,${name},90`);
+
+    expect(meals).toMatchObject([{ name }]);
+  },
+);

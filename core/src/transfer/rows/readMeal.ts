@@ -2,7 +2,7 @@ import { getDefaultMealSlot, MEAL_SLOT_NAMES } from '../../nutrition/mealSlots';
 import type { Meal, MealSlot } from '../../records/food';
 import { MAX_NAME_LENGTH, MEAL_KCAL_RANGE, NUTRIENT_G_RANGE } from '../../records/limits';
 import { KJ_PER_KCAL } from '../../units/energy';
-import { foldText, parseSingleLine } from '../cells/text';
+import { foldText, parseSingleLine, toKeyword } from '../cells/text';
 import { RowError } from '../importErrors';
 import type { LogEntry } from '../importTypes';
 import { getCell, getTextCell } from '../table/readTable';
@@ -10,7 +10,9 @@ import { formatClockTime } from '../zoneConverter';
 import { readQuantity, requireInRange, type QuantityRule } from './readQuantity';
 import type { DatedRow, RowContext } from './rowContext';
 
-const TOTAL_LABEL = /^(daily |day )?totals?:?$/i;
+const TOTAL_WORD = /\b(sub-? ?)?totals?\b/i;
+const TOTAL_QUALIFIERS =
+  /\b(grand|daily|day|weekly|week|meal|breakfast|lunch|dinner|snacks?|calories|for|the)\b/gi;
 const ENERGY: QuantityRule = { label: 'Calories', units: ['kcal', 'kJ'], range: MEAL_KCAL_RANGE };
 
 /** The first match wins: "after-dinner snack" is a snack, and "petit déjeuner" is not lunch. */
@@ -27,6 +29,12 @@ const SLOT_PATTERNS: [MealSlot, RegExp][] = [
 function getSlot(slotName: string, timeMs: number | null): MealSlot {
   const namedSlot = SLOT_PATTERNS.find(([, pattern]) => pattern.test(slotName))?.[0];
   return namedSlot ?? (timeMs === null ? 'snack' : getDefaultMealSlot(formatClockTime(timeMs)));
+}
+
+/** True for "Subtotal" and "Lunch total", but not for a food such as "Total 0% yogurt". */
+function isTotalLabel(text: string): boolean {
+  if (!TOTAL_WORD.test(text)) return false;
+  return toKeyword(text.replace(TOTAL_WORD, '').replace(TOTAL_QUALIFIERS, '')) === '';
 }
 
 function readKcal(row: DatedRow, { columns, thousandsMarks }: RowContext): number {
@@ -50,7 +58,9 @@ export function readMeal(row: DatedRow, context: RowContext): LogEntry[] {
   // MyFitnessPal exports one row per meal, with no food names.
   const name = parseSingleLine(getTextCell(row, columns.foodName) || slotCell, MAX_NAME_LENGTH);
   const slot = getSlot(slotName, row.timeMs);
-  if (TOTAL_LABEL.test(slotCell || name)) throw new RowError('This is a total of other rows.');
+  if (context.canHaveTotals && [slotCell, name].some(isTotalLabel)) {
+    throw new RowError('This is a total of other rows.');
+  }
 
   const payload: Meal = {
     date: row.date,

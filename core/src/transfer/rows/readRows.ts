@@ -3,6 +3,7 @@ import { getCalendarDate } from '../../calendar/timeZone';
 import { findThousandsMarks } from '../cells/quantity';
 import { resolveDateOrder } from '../dateOrder';
 import { ROWS_PER_BATCH, type ImportOptions } from '../importTypes';
+import { MEAL_EXPORT_HEADER } from '../table/headerNames';
 import { getCell, type Table } from '../table/readTable';
 import { createZoneConverter } from '../zoneConverter';
 import { createRowReader, type RowResult } from './readRow';
@@ -25,6 +26,7 @@ function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions
     hasDecimalWeights: isDecimalColumn(
       rows.map((row) => getCell(row, columns.weight ?? columns.amount)),
     ),
+    canHaveTotals: table.header.join() !== MEAL_EXPORT_HEADER.join(),
     thousandsMarks: findThousandsMarks(rows.map((row) => getCell(row, amountColumn))),
   };
 }

@@ -61,6 +61,10 @@ export const MONTH_FIRST_HEADER_SETS = [
   ['weight', 'last updated', 'deleted'],
 ];
 
+/** Identifies our own meals.csv, which has no rows of totals. */
+// prettier-ignore
+export const MEAL_EXPORT_HEADER = ['Date', 'Meal', 'Name', 'Calories', 'Protein (g)', 'Carbs (g)', 'Fat (g)', 'Fiber (g)'];
+
 /** Shotsy has one column of ratings per symptom. Maps the keyword of its header to our symptom. */
 export const SYMPTOMS_BY_HEADER = new Map([
   ...[
