@@ -97,3 +97,44 @@ test.each([
 
   expect(result).toMatchObject({ records: [{ type: 'weight' }], skippedRows: [{ reason }] });
 });
+
+test.each([
+  ['Drug,Dose (mg)', 'Zepbound,2.5'],
+  ['Dose', 'Zepbound 2.5 mg'],
+  ['Shot #,Medication,Dose (mg)', '1,Zepbound,2.5'],
+  ['Medication,Dose (mg),Units', 'Zepbound,2.5,25'],
+  ['Medication,Dose,Unit', 'Zepbound,2.5,mg'],
+  ['Medication,Dose (mg),Weight unit', 'Zepbound,2.5,kg'],
+])('reads a dose and the weight beside the columns %s', async (header, cells) => {
+  const payloads = await importPayloads(`Date,${header},Weight (kg)\n2026-03-02,${cells},90`);
+
+  expect(payloads).toMatchObject([{ productId: 'zepbound', doseMg: 2.5 }, { kg: 90 }]);
+});
+
+test.each([
+  ['Medication,Dose (mg)', ',5'],
+  ['Medication,Dose (mg),Site', ',,Left thigh'],
+  ['Dose', '2.5mg'],
+])('reports a dose with no medicine under %s', async (header, cells) => {
+  const result = await importFile(`Date,${header},Weight (kg)\n2026-03-02,${cells},90`);
+
+  expect(result).toMatchObject({
+    records: [{ type: 'weight' }],
+    skippedRows: [{ reason: expect.stringContaining('Add the name in a “Medication” column.') }],
+  });
+});
+
+test.each([',25', '25,units'])('takes no mg from the syringe units in %j', async (cells) => {
+  const result = await importFile(`Date,Medication,Dose (mg),Units\n2026-03-02,Zepbound,${cells}`);
+
+  expect(result).toMatchObject({
+    records: [],
+    skippedRows: [{ reason: expect.stringContaining('has no dose in mg') }],
+  });
+});
+
+test('reads a dose in a food log', async () => {
+  const text = 'Date,Food,Calories,Medication\n2026-03-02,Egg,78,Zepbound 5 mg';
+
+  expect(await importPayloads(text)).toMatchObject([{ doseMg: 5 }, { kcal: 78 }]);
+});

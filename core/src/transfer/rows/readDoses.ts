@@ -6,6 +6,7 @@ import type { LogEntry } from '../importTypes';
 import { getCell } from '../table/readTable';
 import { parseSite, readMedication } from './readMedication';
 import type { DatedRow, RowContext } from './rowContext';
+import { getUnitCell } from './unitCell';
 
 const DEFAULT_TIME_MS = 12 * millisecondsInHour;
 const MAX_DOSES_PER_ROW = 20;
@@ -34,11 +35,12 @@ function readInstantMs(row: DatedRow, timeZone: string, { columns, zones }: RowC
 
 function readDose(row: DatedRow, context: RowContext): Dose {
   const { columns } = context;
-  const unit = getCell(row, columns.unit) || (columns.dose?.unit ?? '');
-  const description = `${getCell(row, columns.medication)} ${getCell(row, columns.dose)} ${unit}`;
+  const unit = getUnitCell(row, columns, ['kg', 'lb', 'st']) || (columns.dose?.unit ?? '');
+  const name = getCell(row, columns.medication);
+  const amount = `${getCell(row, columns.dose)} ${unit}`;
   const siteCell = getCell(row, columns.site);
   const formHint = `${getCell(row, columns.form)} ${siteCell}`;
-  const { drug, form, productId, doseMg } = readMedication(description.trim(), formHint);
+  const { drug, form, productId, doseMg } = readMedication(name, amount, formHint);
 
   const timeZone = getCell(row, columns.timeZone) || context.timeZone;
   if (!context.zones.isValidZone(timeZone)) {
@@ -58,8 +60,9 @@ function readDose(row: DatedRow, context: RowContext): Dose {
 }
 
 export function readDoses(row: DatedRow, context: RowContext, skipReasons: string[]): LogEntry[] {
+  const { medication, dose, site } = context.columns;
   const doses = splitIntoShots(row, context)
-    .filter((shot) => getCell(shot, context.columns.medication) !== '')
+    .filter((shot) => [medication, dose, site].some((column) => getCell(shot, column) !== ''))
     .flatMap((shot) => catchRowError(skipReasons, () => readDose(shot, context)) ?? []);
 
   // A shot that is repeated exactly within a row was taken once.

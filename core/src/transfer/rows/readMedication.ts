@@ -45,15 +45,20 @@ function readDoseMg(description: string): number {
 }
 
 /**
- * Reads a `description` such as "Zepbound® 5.0 mg". `formHint` is other text of the row that can
- * tell a tablet from an injection, since some brands are sold as both.
+ * Reads text such as "Zepbound® 5.0 mg", in `name`, in `amount` or split between them. `formHint` is
+ * other text of the row that can tell a tablet from an injection, since some brands are sold as both.
  */
-export function readMedication(description: string, formHint: string): Medication {
+export function readMedication(name: string, amount: string, formHint: string): Medication {
+  const description = `${name} ${amount}`.trim();
   const text = foldText(description);
   const brandProducts = PRODUCTS.filter(({ id }) => text.includes(id.replace('-tablets', '')));
   const drugProduct = brandProducts[0] ?? PRODUCTS.find(({ drug }) => text.includes(drug));
   if (!drugProduct) {
-    throw new RowError(`${quoteCell(description)} isn't a medicine that Weektide tracks.`);
+    throw new RowError(
+      name === ''
+        ? 'This dose names no medicine that Weektide tracks. Add the name in a “Medication” column.'
+        : `${quoteCell(description)} isn't a medicine that Weektide tracks.`,
+    );
   }
 
   const doseMg = readDoseMg(description);

@@ -24,7 +24,7 @@ function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions
     dateOrder: resolveDateOrder(table, answers.dateOrder, currentYear),
     weightUnit: answers.weightUnit,
     hasDecimalWeights: isDecimalColumn(
-      rows.map((row) => getCell(row, columns.weight ?? columns.amount)),
+      rows.map((row) => getCell(row, columns.stone ?? columns.weight ?? columns.amount)),
     ),
     canHaveTotals: table.header.join() !== MEAL_EXPORT_HEADER.join(),
     thousandsMarks: findThousandsMarks(rows.map((row) => getCell(row, amountColumn))),

@@ -54,3 +54,24 @@ test.each([
 ])('files %s under %s in New York', async (cell, date) => {
   expect(await importPayloads(`Date,Weight (kg)\n${cell},90`)).toMatchObject([{ date }]);
 });
+
+test.each([
+  ['Weight (kg),Weight (lbs)', ',200'],
+  ['Weight (lbs),Weight (kg)', 'n/a,90.718'],
+  ['Weight (kg),Stone,Pounds', ',14,4'],
+  ['Weight (kg),Weight (st)', ',14 st 4'],
+])('reads the filled column of %s', async (header, cells) => {
+  const weights = await importPayloads(`Date,${header}\n2026-03-02,${cells}`);
+
+  expect(weights).toMatchObject([{ kg: 90.718 }]);
+});
+
+test.each(['st,lbs,st,lb', 'Stone,Pounds,st,lb'])('reads the first pair of %s', async (header) => {
+  const weights = await importPayloads(`Date,${header}\n2026-03-02,14,4,1,2`);
+
+  expect(weights).toMatchObject([{ kg: 90.718 }]);
+});
+
+test('takes no weight from a second pair of stone and pounds', async () => {
+  expect(await importPayloads('Date,st,lb,st,lb\n2026-03-02,,,11,2')).toEqual([]);
+});

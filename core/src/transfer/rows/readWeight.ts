@@ -9,6 +9,7 @@ import { AmbiguityError } from '../questions';
 import { getCell } from '../table/readTable';
 import { createRangeError, readQuantity, type QuantityRule } from './readQuantity';
 import type { DatedRow, RowContext } from './rowContext';
+import { getUnitCell } from './unitCell';
 
 const WEIGHT: QuantityRule = { label: 'Weight', units: ['kg', 'lb', 'st'], range: WEIGHT_KG_RANGE };
 /** 16 st 7 lb, 16st 7.4, 16:7 */
@@ -80,15 +81,17 @@ export function readWeight(row: DatedRow, context: RowContext): LogEntry[] {
     throw new RowError(`${quoteCell(metric)} isn't a weight.`);
   }
 
-  const column = columns.weight ?? columns.amount;
+  const candidates = [columns.weight ?? columns.amount, columns.otherWeight, columns.stone];
+  const column = candidates.find((candidate) => getCell(row, candidate) !== '');
+  if (!column) return [];
+
   // Two decimals, so that 13½ stone does not match AMBIGUOUS_STONE.
   const cell = getCell(row, column).replace(/ ?½/, '.50');
-  const stoneCell = column?.unit === 'lb' ? getCell(row, columns.stone) : '';
-  if (cell === '' && stoneCell === '') return [];
+  const stoneCell = column.unit === 'lb' ? getCell(row, columns.stone) : '';
   const quantity = stoneCell === '' ? readWeightCell(cell) : combineStoneAndPounds(stoneCell, cell);
 
-  const unitCell = getCell(row, columns.unit);
-  const tableUnit = column?.unit ?? context.commentUnit ?? context.weightUnit;
+  const unitCell = getUnitCell(row, columns, ['mg', 'ml']);
+  const tableUnit = column.unit ?? context.commentUnit ?? context.weightUnit;
   const unit = quantity.unit ?? (unitCell === '' ? tableUnit : (findUnit(unitCell) ?? unitCell));
   const kg = readKg(cell, quantity.value, unit, context);
   return [{ type: 'weight', payload: { date: row.date, kg } }];

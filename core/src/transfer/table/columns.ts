@@ -1,7 +1,12 @@
 import type { LogType } from '../../records/recordTypes';
 import { UNITS_BY_SPELLING, type Unit } from '../cells/quantity';
 import { toKeyword } from '../cells/text';
-import { EXCLUDED_TABLE_HEADERS, HEADER_NAMES, type Field } from './headerNames';
+import {
+  EXCLUDED_TABLE_HEADERS,
+  HEADER_NAMES,
+  WEIGHT_UNIT_HEADERS,
+  type Field,
+} from './headerNames';
 
 export interface Column {
   index: number;
@@ -9,8 +14,8 @@ export interface Column {
   unit?: Unit;
 }
 
-/** `stone` is a second weight column, in a sheet that puts stone and pounds side by side. */
-export type Columns = Partial<Record<Field | 'stone', Column>>;
+/** Beside a `weight` in kg or lb, `otherWeight` is in the other of the two, and `stone` in stone. */
+export type Columns = Partial<Record<Field | 'otherWeight' | 'stone', Column>>;
 
 /** Returns the columns that have one of `names`, in the order of `names`. */
 function findColumns(keywords: string[], names: string[]): Column[] {
@@ -28,19 +33,30 @@ export function hasColumn(header: string[], name: string): boolean {
   return findColumns(header.map(toKeyword), [name]).length > 0;
 }
 
+function mapWeightColumns(keywords: string[]): Columns {
+  const candidates = [
+    ...findColumns(keywords, HEADER_NAMES.weight),
+    ...findColumns(keywords, WEIGHT_UNIT_HEADERS).sort((left, right) => left.index - right.index),
+  ];
+  const [weight, ...otherWeights] = candidates.filter(({ unit }) => unit === 'kg' || unit === 'lb');
+  if (!weight) return { weight: candidates[0] };
+  return {
+    weight,
+    otherWeight: otherWeights.find(({ unit }) => unit !== weight.unit),
+    stone: candidates.find(({ unit }) => unit === 'st'),
+  };
+}
+
 export function mapColumns(header: string[]): Columns {
   const keywords = header.map(toKeyword);
   const columns: Columns = Object.fromEntries(
     Object.entries(HEADER_NAMES).map(([field, names]) => [field, findColumns(keywords, names)[0]]),
   );
 
-  const weightColumns = findColumns(keywords, HEADER_NAMES.weight);
-  const preferredWeight = weightColumns.find(({ unit }) => unit === 'kg' || unit === 'lb');
   return {
     ...columns,
+    ...mapWeightColumns(keywords),
     time: columns.time?.index === columns.date?.index ? undefined : columns.time,
-    weight: preferredWeight ?? columns.weight,
-    stone: preferredWeight && weightColumns.find(({ unit }) => unit === 'st'),
   };
 }
 
@@ -48,14 +64,14 @@ export function mapColumns(header: string[]): Columns {
 export function listLogTypes(header: string[], columns: Columns): LogType[] {
   if (!columns.date || EXCLUDED_TABLE_HEADERS.some((name) => hasColumn(header, name))) return [];
 
+  const logTypes: LogType[] = (columns.medication ?? columns.dose) ? ['dose'] : [];
   // Calories with no food or meal beside them are a daily total.
   if (columns.energy && (columns.foodName ?? columns.slot)) {
     // In a food log, a weight in grams or with no unit is that of the food.
-    return (columns.weight?.unit ?? 'g') === 'g' ? ['meal'] : ['meal', 'weight'];
+    const hasBodyWeight = (columns.weight?.unit ?? 'g') !== 'g';
+    return logTypes.concat(hasBodyWeight ? ['meal', 'weight'] : ['meal']);
   }
 
-  const logTypes: LogType[] = [];
-  if (columns.medication) logTypes.push('dose');
   if (columns.weight ?? (columns.metric && columns.amount)) logTypes.push('weight');
   if (columns.dayNote ?? (columns.symptom && columns.severity)) logTypes.push('sideEffect');
   // Beside other logs, water is a daily total.

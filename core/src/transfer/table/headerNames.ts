@@ -19,8 +19,7 @@ export const HEADER_NAMES = {
   weight: [
     'weight', 'recorded weight', 'scale weight', 'body weight', 'current weight', 'actual weight',
     'morning weight', 'my weight', 'weigh-in', 'body mass', 'recorded', 'gewicht', 'poids', 'peso',
-    'vikt', 'vekt', 'vægt', 'waga', '体重', 'вес', 'kg', 'kilograms', 'lb', 'lbs', 'pounds',
-    'st', 'stone', 'stones',
+    'vikt', 'vekt', 'vægt', 'waga', '体重', 'вес',
   ],
   metric: ['metric', 'measurement'],
   amount: ['amount', 'value'],
@@ -37,8 +36,9 @@ export const HEADER_NAMES = {
   fat: ['fat', 'fats', 'total fat', 'fett', 'lipides', 'grasas', 'grasa', 'gorduras', 'gordura', 'grassi', 'vetten', 'vet'],
   fiber: ['fiber', 'fibre', 'dietary fiber', 'ballaststoffe', 'fibres', 'fibra', 'fibras', 'vezels'],
 
-  medication: ['shot', 'jab', 'medication', 'medicine'],
-  dose: ['dose', 'dosage'],
+  // Beside a column that names the medicine, "Shot" or "Shot #" counts the shots.
+  medication: ['medication', 'medication name', 'medicine', 'medicine name', 'drug', 'drug name', 'shot', 'jab'],
+  dose: ['dose', 'dosage', 'dose taken', 'dose amount'],
   form: ['form', 'administration type'],
   site: ['site', 'injection site'],
 
@@ -50,6 +50,10 @@ export const HEADER_NAMES = {
   water: ['water'],
 };
 export type Field = keyof typeof HEADER_NAMES;
+
+/** A unit alone also names a weight column. The leftmost wins, since a loss or goal follows it. */
+// prettier-ignore
+export const WEIGHT_UNIT_HEADERS = ['kg', 'kilograms', 'lb', 'lbs', 'pounds', 'st', 'stone', 'stones'];
 
 /** Workout logs have lifted weights, and Cronometer's daily summary repeats its servings. */
 export const EXCLUDED_TABLE_HEADERS = ['reps', 'reps per set', 'completed'];
