@@ -5,6 +5,7 @@ import { AmbiguityError } from './questions';
 import { isRecordsFile, readRecordsFile } from './recordsFile';
 import type { RowResult } from './rows/readRow';
 import { readRows } from './rows/readRows';
+import { checkTable } from './table/checkTable';
 import { readTable } from './table/readTable';
 import { unpackFile, type TextFile } from './unpackFile';
 
@@ -25,6 +26,7 @@ async function readTables(files: TextFile[], options: ImportOptions): Promise<Im
     const end = start + file.text.length;
     const table = await readTable(file, scaleProgress(start, middle));
     if (table) {
+      checkTable(table);
       resultsByTable.push(
         await readRows(table, { ...options, onProgress: scaleProgress(middle, end) }),
       );

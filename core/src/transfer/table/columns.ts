@@ -78,3 +78,7 @@ export function listLogTypes(header: string[], columns: Columns): LogType[] {
   if (logTypes.length === 0 && columns.water?.unit === 'ml') logTypes.push('water');
   return logTypes;
 }
+
+export function isHeader(cells: string[]): boolean {
+  return cells.length > 1 && listLogTypes(cells, mapColumns(cells)).length > 0;
+}

@@ -10,11 +10,14 @@ export const HEADER_NAMES = {
   date: [
     'date', 'date time', 'date and time', 'time of measurement', 'measurement date', 'measured at',
     'weigh-in date', 'entry date', 'log date', 'taken at', 'datum', 'fecha', 'data', 'dato',
-    '日付', '日期', 'дата', 'timestamp', 'measure time', 'measurement time', 'day', 'time',
+    '日付', '日期', 'дата', 'timestamp', 'measure time', 'measurement time',
+    'dose date', 'shot date', 'injection date', 'day', 'time',
   ],
   time: ['time', 'measurement time', 'uhrzeit', 'zeit', 'heure', 'hora', 'ora', 'tijd'],
   timeZone: ['time zone'],
   deleted: ['deleted', 'is deleted'],
+  person: ['family members', 'family member', 'member', 'user', 'user name', 'nickname', 'person', 'profile', 'who'],
+  name: ['name'],
 
   weight: [
     'weight', 'recorded weight', 'scale weight', 'body weight', 'current weight', 'actual weight',

@@ -3,8 +3,9 @@ import { findUnit, type Unit } from '../cells/quantity';
 import { FileError } from '../importErrors';
 import type { ProgressListener } from '../importTypes';
 import type { TextFile } from '../unpackFile';
-import { listLogTypes, mapColumns, type Column, type Columns } from './columns';
+import { isHeader, listLogTypes, mapColumns, type Column, type Columns } from './columns';
 import { parseCsvRows, type CsvRow } from './csvRows';
+import { isUnitRow, joinHeaderRows } from './twoRowHeader';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Bounds memory, which the size limit does not do for very short lines. */
@@ -17,6 +18,10 @@ const PLACEHOLDER = /^(n\/?a|nan|null|none|[-–—]+)$/i;
 
 export interface Table {
   fileName: string | null;
+  delimiter: string;
+  /** The cells of the header as the file has them. */
+  headerRow: string[];
+  /** `headerRow` with the units of the row below it, or the labels of the row above it. */
   header: string[];
   columns: Columns;
   logTypes: LogType[];
@@ -27,8 +32,7 @@ export interface Table {
 }
 
 interface Layout extends Omit<Table, 'fileName' | 'rows'> {
-  delimiter: string;
-  headerIndex: number;
+  firstDataIndex: number;
 }
 
 /** Returns the trimmed cell, or '' if the column is absent. */
@@ -42,6 +46,19 @@ export function getCell(row: Pick<CsvRow, 'cells'>, column: Column | undefined):
   return cell === '' || PLACEHOLDER.test(cell) ? '' : cell;
 }
 
+function readHeader(rows: CsvRow[], headerIndex: number): Omit<Layout, 'delimiter'> {
+  const getCells = (offset: number): string[] => rows[headerIndex + offset]?.cells ?? [];
+  const [previousRow, headerRow, nextRow] = [getCells(-1), getCells(0), getCells(1)];
+  const hasUnitRow = isUnitRow(nextRow);
+  const header = hasUnitRow
+    ? joinHeaderRows(headerRow, headerRow, nextRow)
+    : joinHeaderRows(headerRow, previousRow, headerRow);
+
+  const columns = mapColumns(header);
+  const firstDataIndex = headerIndex + (hasUnitRow ? 2 : 1);
+  return { headerRow, header, columns, logTypes: listLogTypes(header, columns), firstDataIndex };
+}
+
 /** The delimiter is the one that yields a header: a title or comment line misleads a guess. */
 async function findLayout(text: string): Promise<Layout | null> {
   for (const delimiter of DELIMITERS) {
@@ -49,28 +66,11 @@ async function findLayout(text: string): Promise<Layout | null> {
     let commentUnit: Unit | undefined;
 
     for (const [headerIndex, { cells }] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-      const columns = cells.length > 1 ? mapColumns(cells) : {};
-      const logTypes = listLogTypes(cells, columns);
-      if (logTypes.length > 0) {
-        return { delimiter, headerIndex, header: cells, columns, logTypes, commentUnit };
-      }
+      if (isHeader(cells)) return { ...readHeader(rows, headerIndex), delimiter, commentUnit };
       commentUnit ??= findUnit(UNIT_COMMENT.exec(cells.join(' '))?.[1] ?? '');
     }
   }
   return null;
-}
-
-/** Reading on past a second header would take its columns, such as steps, for those of the first. */
-function checkSingleTable(rows: CsvRow[], { header, columns }: Layout): void {
-  const dateIndex = columns.date?.index ?? 0;
-  const otherHeader = rows.find(
-    ({ cells }) => cells[dateIndex] === header[dateIndex] && cells.join('') !== header.join(''),
-  );
-  if (otherHeader) {
-    throw new FileError(
-      `A second table starts on line ${otherHeader.line}. Export or save one table at a time.`,
-    );
-  }
 }
 
 /** Returns null if `file` has no header row that names a date and something to import. */
@@ -86,7 +86,5 @@ export async function readTable(
   }
 
   const rows = await parseCsvRows(text, layout.delimiter, onProgress);
-  const dataRows = rows.slice(layout.headerIndex + 1);
-  checkSingleTable(dataRows, layout);
-  return { ...layout, fileName: file.name, rows: dataRows };
+  return { ...layout, fileName: file.name, rows: rows.slice(layout.firstDataIndex) };
 }
