@@ -1,8 +1,9 @@
 import type { LogType } from '../../records/recordTypes';
-import { catchRowError, RowError } from '../importErrors';
+import { catchRowError } from '../importErrors';
 import type { LogEntry } from '../importTypes';
 import type { CsvRow } from '../table/csvRows';
-import { getCell, type Table } from '../table/readTable';
+import type { Table } from '../table/readTable';
+import { checkRow } from './checkRow';
 import { readDoses } from './readDoses';
 import { readMeal } from './readMeal';
 import { readRowDate } from './readRowDate';
@@ -11,8 +12,6 @@ import { readWater } from './readWater';
 import { readWeight } from './readWeight';
 import type { DatedRow, RowContext } from './rowContext';
 import { findRatingColumns, readRating } from './symptomRatings';
-
-const TRUE_VALUE = /^(1([.,]0+)?|true|yes|y|x)$/i;
 
 /** Throws a RowError to skip its own entries. The row's other readers still run. */
 type EntryReader = (row: DatedRow, context: RowContext, skipReasons: string[]) => LogEntry[];
@@ -30,18 +29,6 @@ export interface RowResult {
   timeMs: number | null;
   entries: LogEntry[];
   skipReasons: string[];
-}
-
-function checkRow(row: CsvRow, { header, columns }: Table): void {
-  if (row.hasUnclosedQuote) {
-    throw new RowError(`A quotation mark isn't closed, so this runs on to line ${row.lastLine}.`);
-  }
-  if (row.cells.slice(header.length).some((cell) => cell.trim() !== '')) {
-    throw new RowError('There are more values than columns. Look for a stray comma.');
-  }
-  if (TRUE_VALUE.test(getCell(row, columns.deleted))) {
-    throw new RowError('This was deleted in the other app.');
-  }
 }
 
 export function createRowReader(table: Table, context: RowContext): (row: CsvRow) => RowResult {
