@@ -103,6 +103,9 @@ test.each([
   ['Dose', 'Zepbound 2.5 mg'],
   ['Shot #,Medication,Dose (mg)', '1,Zepbound,2.5'],
   ['Medication,Dose (mg),Units', 'Zepbound,2.5,25'],
+  ['Shot,Medication', 'Zepbound 2.5 mg,'],
+  ['Injection', 'Zepbound 2.5 mg'],
+  ['Medication,Units', 'Zepbound,2.5 mg'],
   ['Medication,Dose,Unit', 'Zepbound,2.5,mg'],
   ['Medication,Dose (mg),Weight unit', 'Zepbound,2.5,kg'],
 ])('reads a dose and the weight beside the columns %s', async (header, cells) => {
@@ -115,6 +118,8 @@ test.each([
   ['Medication,Dose (mg)', ',5'],
   ['Medication,Dose (mg),Site', ',,Left thigh'],
   ['Dose', '2.5mg'],
+  ['Shot #,Medication', '3,'],
+  ['Mounjaro dose (mg)', '2.5'],
 ])('reports a dose with no medicine under %s', async (header, cells) => {
   const result = await importFile(`Date,${header},Weight (kg)\n2026-03-02,${cells},90`);
 

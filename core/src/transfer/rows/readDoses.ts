@@ -10,10 +10,12 @@ import { getUnitCell } from './unitCell';
 
 const DEFAULT_TIME_MS = 12 * millisecondsInHour;
 const MAX_DOSES_PER_ROW = 20;
+/** A column such as "Shot #" counts the shots and names no medicine. */
+const SHOT_NUMBER = /^#?\d+$/;
 
 /** Shotsy has one row a day, and gives each shot of that day its own line inside the cells. */
 function splitIntoShots(row: DatedRow, { columns }: RowContext): DatedRow[] {
-  const shotCount = getCell(row, columns.medication).split('\n').length;
+  const shotCount = getCell(row, columns.shot ?? columns.medication).split('\n').length;
   if (shotCount === 1) return [row];
   if (shotCount > MAX_DOSES_PER_ROW) throw new RowError(`One cell lists ${shotCount} doses.`);
 
@@ -36,7 +38,8 @@ function readInstantMs(row: DatedRow, timeZone: string, { columns, zones }: RowC
 function readDose(row: DatedRow, context: RowContext): Dose {
   const { columns } = context;
   const unit = getUnitCell(row, columns, ['kg', 'lb', 'st']) || (columns.dose?.unit ?? '');
-  const name = getCell(row, columns.medication);
+  const shot = getCell(row, columns.shot).replace(SHOT_NUMBER, '');
+  const name = `${shot} ${getCell(row, columns.medication)}`.trim();
   const amount = `${getCell(row, columns.dose)} ${unit}`;
   const siteCell = getCell(row, columns.site);
   const formHint = `${getCell(row, columns.form)} ${siteCell}`;
@@ -59,10 +62,14 @@ function readDose(row: DatedRow, context: RowContext): Dose {
   };
 }
 
+function hasDose(row: DatedRow, { columns }: RowContext): boolean {
+  const { shot, medication, dose, site } = columns;
+  return [shot, medication, dose, site].some((column) => getCell(row, column) !== '');
+}
+
 export function readDoses(row: DatedRow, context: RowContext, skipReasons: string[]): LogEntry[] {
-  const { medication, dose, site } = context.columns;
   const doses = splitIntoShots(row, context)
-    .filter((shot) => [medication, dose, site].some((column) => getCell(shot, column) !== ''))
+    .filter((shot) => hasDose(shot, context))
     .flatMap((shot) => catchRowError(skipReasons, () => readDose(shot, context)) ?? []);
 
   // A shot that is repeated exactly within a row was taken once.

@@ -56,7 +56,7 @@ export function readMedication(name: string, amount: string, formHint: string): 
   if (!drugProduct) {
     throw new RowError(
       name === ''
-        ? 'This dose names no medicine that Weektide tracks. Add the name in a “Medication” column.'
+        ? 'This row names no medicine that Weektide tracks. Add the name in a “Medication” column.'
         : `${quoteCell(description)} isn't a medicine that Weektide tracks.`,
     );
   }

@@ -64,7 +64,7 @@ export function mapColumns(header: string[]): Columns {
 export function listLogTypes(header: string[], columns: Columns): LogType[] {
   if (!columns.date || EXCLUDED_TABLE_HEADERS.some((name) => hasColumn(header, name))) return [];
 
-  const logTypes: LogType[] = (columns.medication ?? columns.dose) ? ['dose'] : [];
+  const logTypes: LogType[] = (columns.medication ?? columns.shot ?? columns.dose) ? ['dose'] : [];
   // Calories with no food or meal beside them are a daily total.
   if (columns.energy && (columns.foodName ?? columns.slot)) {
     // In a food log, a weight in grams or with no unit is that of the food.

@@ -1,5 +1,8 @@
+import { PRODUCTS } from '../../medication/products';
 import { COMMON_SYMPTOMS } from '../../symptoms/symptoms';
 import { toKeyword } from '../cells/text';
+
+const MEDICINE_NAMES = [...new Set(PRODUCTS.flatMap(({ name, drug }) => [name, drug]))];
 
 /**
  * The header names of each field, most specific first. Case, accents, punctuation and a trailing
@@ -39,9 +42,12 @@ export const HEADER_NAMES = {
   fat: ['fat', 'fats', 'total fat', 'fett', 'lipides', 'grasas', 'grasa', 'gorduras', 'gordura', 'grassi', 'vetten', 'vet'],
   fiber: ['fiber', 'fibre', 'dietary fiber', 'ballaststoffe', 'fibres', 'fibra', 'fibras', 'vezels'],
 
-  // Beside a column that names the medicine, "Shot" or "Shot #" counts the shots.
-  medication: ['medication', 'medication name', 'medicine', 'medicine name', 'drug', 'drug name', 'shot', 'jab'],
-  dose: ['dose', 'dosage', 'dose taken', 'dose amount'],
+  medication: ['medication', 'medication name', 'medicine', 'medicine name', 'drug', 'drug name'],
+  shot: ['shot', 'jab', 'injection'],
+  dose: [
+    'dose', 'dosage', 'dose taken', 'dose amount',
+    ...MEDICINE_NAMES.flatMap((name) => [name, `${name} dose`]),
+  ],
   form: ['form', 'administration type'],
   site: ['site', 'injection site'],
 
