@@ -14,7 +14,7 @@ const SERIAL_DATE_OF_EPOCH = 25_569;
  * words after them, such as "EST": an abbreviation can stand for several zones.
  */
 const TIME_SUFFIX =
-  /(\d{1,2}:\d{2}[\d:.,]*(?: ?[ap]\.? ?m\.?)?) ?\(?(z|utc|gmt)?(?:([+-])([01]?\d):?(\d{2})?)?\)?(?: \D+)?$/;
+  /(\d{1,2}:\d{2}[\d:.,]*(?: ?[ap]\.? ?m\.?)?| [01]?\d(?:\.\d\d)? ?[ap]m) ?\(?(z|utc|gmt)?(?:([+-])([01]?\d):?(\d{2})?)?\)?(?: \D+)?$/;
 
 export interface DateTime {
   epochDay: number;
@@ -49,7 +49,7 @@ export function parseDateTime(cell: string, dateOrder: DateOrder): DateTime | nu
   if (epochDay === null) return null;
   if (!timeMatch) return { epochDay, timeMs: null, offsetMs: null };
 
-  const timeMs = parseTime(timeMatch[1] ?? '');
+  const timeMs = parseTime(timeMatch[1]?.trim() ?? '');
   return timeMs === null ? null : { epochDay, timeMs, offsetMs: parseOffsetMs(timeMatch) };
 }
 
