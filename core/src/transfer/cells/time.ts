@@ -5,10 +5,12 @@ import { foldText } from './text';
 const TIME = /^(\d{1,2})(?:[:.h](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?m\.?)?$/;
 /** EST, (CEST), ET. Not GMT, which states an offset. */
 const ZONE_ABBREVIATION = / \(?(?!gmt)[a-z]{1,3}t\)?$/;
+/** AM or PM alone, which is read as 8 o'clock. */
+const BARE_PERIOD = /^[ap]\.?m\.?$/;
 
 /** Returns the milliseconds from midnight to the time in `cell`, or null if it holds no time. */
 export function parseTime(cell: string): number | null {
-  const text = foldText(cell).replace(ZONE_ABBREVIATION, '');
+  const text = foldText(cell).replace(ZONE_ABBREVIATION, '').replace(BARE_PERIOD, '8 $&');
   const [, hourText, minuteText, secondText, period] = TIME.exec(text) ?? [];
   if (minuteText === undefined && period === undefined) return null;
 

@@ -89,3 +89,11 @@ test.each(['Fage Total', 'Total 0%', 'Total breakfast cereal'])(
     expect(meals).toMatchObject([{ name }]);
   },
 );
+
+test('skips an energy without a unit among others in kJ', async () => {
+  const result = await importFile('Date,Food,Energy\n2026-03-02,Oats,900 kJ\n2026-03-02,Soup,800');
+
+  expect(result.skippedRows).toMatchObject([
+    { reason: 'Calories: 800 has no unit, and other rows are in kJ.' },
+  ]);
+});

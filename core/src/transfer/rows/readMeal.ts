@@ -37,10 +37,15 @@ function isTotalLabel(text: string): boolean {
   return toKeyword(text.replace(TOTAL_WORD, '').replace(TOTAL_QUALIFIERS, '')) === '';
 }
 
-function readKcal(row: DatedRow, { columns, thousandsMarks }: RowContext): number {
+function readKcal(
+  row: DatedRow,
+  { columns, thousandsMarks, hasKilojouleCells }: RowContext,
+): number {
   const { value, unit } = readQuantity(getCell(row, columns.energy), ENERGY, thousandsMarks);
-  const isKilojoules = (unit ?? columns.energy?.unit) === 'kJ';
-  return requireInRange(Math.round(isKilojoules ? value / KJ_PER_KCAL : value), ENERGY);
+  const statedUnit = unit ?? columns.energy?.unit;
+  if (!statedUnit && hasKilojouleCells)
+    throw new RowError(`Calories: ${value} has no unit, and other rows are in kJ.`);
+  return requireInRange(Math.round(statedUnit === 'kJ' ? value / KJ_PER_KCAL : value), ENERGY);
 }
 
 function readGrams(cell: string, label: string): number | null {

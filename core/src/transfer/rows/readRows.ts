@@ -26,6 +26,7 @@ function buildRowContext(table: Table, { now, timeZone, answers }: ImportOptions
     hasDecimalWeights: isDecimalColumn(
       rows.map((row) => getCell(row, columns.stone ?? columns.weight ?? columns.amount)),
     ),
+    hasKilojouleCells: rows.some((row) => /kj$/i.test(getCell(row, columns.energy))),
     canHaveTotals: table.header.join() !== MEAL_EXPORT_HEADER.join(),
     thousandsMarks: findThousandsMarks(rows.map((row) => getCell(row, amountColumn))),
   };

@@ -75,3 +75,18 @@ test.each(['st,lbs,st,lb', 'Stone,Pounds,st,lb'])('reads the first pair of %s', 
 test('takes no weight from a second pair of stone and pounds', async () => {
   expect(await importPayloads('Date,st,lb,st,lb\n2026-03-02,,,11,2')).toEqual([]);
 });
+
+test.each([
+  ['14,4', 90.718],
+  ['14,after lunch', 88.904],
+])('reads %s under a stone header merged over two columns as %d kg', async (cells, kg) => {
+  const weights = await importPayloads(`Date,Weight (st),,Loss\n2026-03-02,${cells},2`);
+
+  expect(weights).toMatchObject([{ kg }]);
+});
+
+test('a weight marked PM wins over one marked AM', async () => {
+  const weights = await importPayloads('Date,Time,Weight (kg)\n2026-03-02,PM,91\n2026-03-02,AM,90');
+
+  expect(weights).toMatchObject([{ kg: 91 }]);
+});

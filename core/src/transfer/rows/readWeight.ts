@@ -17,6 +17,7 @@ const STONE_AND_POUNDS =
   /^(\d{1,2}) ?(?:stones?|st|:)[ :]?(\d{1,2}(?:[.,]\d+)?) ?(?:lbs?|pounds)?$/i;
 /** 16.7 and 16.12, which people also write for 16 st 7 lb and 16 st 12 lb. */
 const AMBIGUOUS_STONE = /^(\d{1,2})[.,](1[0-3]|0?[1-9])(?!\d)/;
+const POUNDS_REMAINDER = /^(1[0-3]|\d)([.,]\d+)?$/;
 /** A fraction that cannot be 0 to 13 pounds. */
 const CERTAIN_DECIMAL = /[.,](1[4-9]|[2-9]\d|\d{3})/;
 /** Cronometer appends the source, as in "Weight (Apple Health)". */
@@ -61,6 +62,12 @@ function convertStoneToKg(cell: string, value: number, context: RowContext): num
     : convertToValidKg(value, 'st');
 }
 
+/** Returns null unless `stoneCell` is whole stones and `poundsCell` is under 14. */
+function readSplitStoneKg(stoneCell: string, poundsCell: string): number | null {
+  if (!/^\d+$/.test(stoneCell) || !POUNDS_REMAINDER.test(poundsCell)) return null;
+  return convertToValidKg(combineStoneAndPounds(stoneCell, poundsCell).value, 'lb');
+}
+
 /** `unit` is the text that the file or the user's answer gives for it. */
 function readKg(
   cell: string,
@@ -93,6 +100,8 @@ export function readWeight(row: DatedRow, context: RowContext): LogEntry[] {
   const unitCell = getUnitCell(row, columns, ['mg', 'ml']);
   const tableUnit = column.unit ?? context.commentUnit ?? context.weightUnit;
   const unit = quantity.unit ?? (unitCell === '' ? tableUnit : (findUnit(unitCell) ?? unitCell));
-  const kg = readKg(cell, quantity.value, unit, context);
+  const isStone = unit === 'st' || unit === 'st.lb';
+  const splitStoneKg = isStone ? readSplitStoneKg(cell, getCell(row, columns.unnamedPounds)) : null;
+  const kg = splitStoneKg ?? readKg(cell, quantity.value, unit, context);
   return [{ type: 'weight', payload: { date: row.date, kg } }];
 }

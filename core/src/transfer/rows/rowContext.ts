@@ -13,6 +13,7 @@ export interface RowContext extends Pick<Table, 'columns' | 'commentUnit'> {
   weightUnit?: WeightNotation;
   /** True if weights such as 13.25 show that the digits after a point are not pounds. */
   hasDecimalWeights: boolean;
+  hasKilojouleCells: boolean;
   /** False for our own export, in which "Total" can only be the name of a food. */
   canHaveTotals: boolean;
   /** Those of the energy or water column. No other quantity reaches 1,000. */

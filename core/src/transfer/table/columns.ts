@@ -14,8 +14,11 @@ export interface Column {
   unit?: Unit;
 }
 
-/** Beside a `weight` in kg or lb, `otherWeight` is in the other of the two, and `stone` in stone. */
-export type Columns = Partial<Record<Field | 'otherWeight' | 'stone', Column>>;
+/**
+ * Beside a `weight` in kg or lb, `otherWeight` is in the other of the two, and `stone` in stone.
+ * After any other `weight`, `unnamedPounds` is a column without a header, as under a merged cell.
+ */
+export type Columns = Partial<Record<Field | 'otherWeight' | 'stone' | 'unnamedPounds', Column>>;
 
 /** Returns the columns that have one of `names`, in the order of `names`. */
 function findColumns(keywords: string[], names: string[]): Column[] {
@@ -33,13 +36,18 @@ export function hasColumn(header: string[], name: string): boolean {
   return findColumns(header.map(toKeyword), [name]).length > 0;
 }
 
+function findUnnamedNeighbor(keywords: string[], column: Column | undefined): Column | undefined {
+  return column && keywords[column.index + 1] === '' ? { index: column.index + 1 } : undefined;
+}
+
 function mapWeightColumns(keywords: string[]): Columns {
   const candidates = [
     ...findColumns(keywords, HEADER_NAMES.weight),
     ...findColumns(keywords, WEIGHT_UNIT_HEADERS).sort((left, right) => left.index - right.index),
   ];
   const [weight, ...otherWeights] = candidates.filter(({ unit }) => unit === 'kg' || unit === 'lb');
-  if (!weight) return { weight: candidates[0] };
+  if (!weight)
+    return { weight: candidates[0], unnamedPounds: findUnnamedNeighbor(keywords, candidates[0]) };
   return {
     weight,
     otherWeight: otherWeights.find(({ unit }) => unit !== weight.unit),
