@@ -4,10 +4,13 @@ import { isNounTerm, type Term } from './terms';
 import { findPortion } from './unitWeights';
 
 /** Whether the term at `index` lies between two counts, as in "2 rashers 1 egg". */
-function isBetweenCounts(terms: Term[], index: number): boolean {
-  const [next, afterNext] = terms.slice(index + 1);
-  const isNextCount = next?.kind === 'number' && /^\d+$/.test(next.phrase);
-  return terms[index - 1]?.kind === 'number' && isNextCount && afterNext?.kind === 'food';
+export function isBetweenCounts(terms: Term[], index: number): boolean {
+  const [next, ...laterTerms] = terms.slice(index + 1);
+  if (terms[index - 1]?.kind !== 'number' || next?.kind !== 'number') return false;
+  // "A", "whole" and "extra" also have the value 1, but do not start another food.
+  const isCount = next.stopWords.length === 0 && (next.value > 1 || /^(1|one)$/.test(next.phrase));
+  const counted = laterTerms.find(({ kind }) => kind !== 'descriptor' && kind !== 'size');
+  return isCount && counted?.kind === 'food';
 }
 
 /**

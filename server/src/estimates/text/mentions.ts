@@ -1,7 +1,7 @@
 import type { EverydayFood } from '../../foods/bundled/recipe';
 import { splitClauses, type Clause } from './clauses';
 import type { Link } from './grammar';
-import { inferNouns } from './impliedNouns';
+import { inferNouns, isBetweenCounts } from './impliedNouns';
 import { parseQuantity } from './quantity';
 import { isNounTerm, isQuantityTerm, type Term } from './terms';
 import { MEASURE_UNITS, NUTRIENT_UNITS } from './units';
@@ -15,22 +15,28 @@ function hasNumber(terms: Term[]): boolean {
   return terms.some(({ kind }) => kind === 'number');
 }
 
+/** Whether the term at `index` is the count of the eggs in "bacon 2 rashers 2 eggs". */
+function followsTrailingQuantity(terms: Term[], index: number): boolean {
+  const followsNoun = terms.slice(0, index).some(isNounTerm);
+  return followsNoun && terms[index - 1]?.kind === 'unit' && isBetweenCounts(terms, index - 1);
+}
+
 /** Splits "2 eggs 1 banana" before each quantity, and "rice 100g peas 50g" after each. */
 function splitAtQuantities(clause: Clause): Mention[] {
   const { courseIndex, terms } = clause;
   const areQuantitiesLast =
     !hasNumber(terms.slice(0, terms.findIndex(isNounTerm))) &&
     hasNumber(terms.slice(terms.findLastIndex(isNounTerm)));
-  const isBoundary = (previousTerms: Term[], term: Term): boolean => {
-    if (!previousTerms.some(isNounTerm)) return false;
+  const isBoundary = (previousTerms: Term[], term: Term, index: number): boolean => {
+    if (!previousTerms.some(isNounTerm)) return followsTrailingQuantity(terms, index);
     if (areQuantitiesLast) return hasNumber(previousTerms) && !isQuantityTerm(term);
     return term.kind === 'unit' ? MEASURE_UNITS.has(term.unit) : isQuantityTerm(term);
   };
 
   const mentions: Mention[] = [{ ...clause, terms: [] }];
-  for (const term of terms) {
+  for (const [index, term] of terms.entries()) {
     const mention = mentions.at(-1);
-    if (mention && !isBoundary(mention.terms, term)) mention.terms.push(term);
+    if (mention && !isBoundary(mention.terms, term, index)) mention.terms.push(term);
     else mentions.push({ link: 'none', courseIndex, terms: [term] });
   }
   return mentions;

@@ -135,6 +135,15 @@ test.each([
 });
 
 test.each([
+  ['bacon 2 rashers 2 eggs', { Bacon: 17, Egg: 100 }],
+  ['bacon four rashers two large eggs', { Bacon: 34, Egg: 100 }],
+  ['chicken 150g 1 egg', { Chicken: 150, Egg: 50 }],
+  ['toast 1 cup (200 g) rice', { Toast: 26, 'White rice': 200 }],
+])('each quantity in "%s" measures its own food', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+test.each([
   ['muller light yoghurt', 'Light yogurt'],
   ['yopro strawberry yoghurt', 'Fat-free Greek yogurt'],
   ['huel shake', 'Nutrition shake'],
