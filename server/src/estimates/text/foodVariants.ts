@@ -1,13 +1,14 @@
 import type { NameIndex } from '../../foods/bundled/nameIndex';
 import type { EverydayFood } from '../../foods/bundled/recipe';
 import { splitPhrases, splitWords } from '../../foods/bundled/tokens';
-import { parseQuantity } from './quantity';
+import { parseQuantity, type Quantity } from './quantity';
 import { isDefinite, type Term } from './terms';
 import { isDrink } from './unitWeights';
 
 const SUGAR_FREE_PHRASES = splitPhrases(
   'sugar free, zero sugar, no added sugar, no sugar added, zero, diet',
 );
+const WHOLE_PHRASES = ['whole', 'entire'];
 const PREFIX_BY_FRACTION = new Map([
   [1 / 2, 'half'],
   [1 / 4, 'quarter'],
@@ -37,14 +38,19 @@ export function findSugarFreeDrink(
   return findPrefixedFood('sugar free', food, names) ?? findPrefixedFood('diet', food, names);
 }
 
-/** Returns the row for a fraction of `food`: "1/4 chicken" is a cut, not a quarter of a serving. */
-export function findFractionCut(
+/** Returns the cut that `terms` name: "1/4 chicken" and "whole chicken" are not shares of a serving. */
+export function findCut(
   food: EverydayFood,
   terms: Term[],
   names: NameIndex,
-): EverydayFood | undefined {
+): { food: EverydayFood; quantity?: Quantity } | undefined {
   const quantity = parseQuantity(terms);
   if (!quantity || quantity.unit || isDefinite(terms)) return undefined;
   const prefix = PREFIX_BY_FRACTION.get(quantity.count);
-  return prefix ? findPrefixedFood(prefix, food, names) : undefined;
+  const cut = prefix && findPrefixedFood(prefix, food, names);
+  if (cut) return { food: cut };
+
+  const isWhole = terms.some(({ phrase }) => WHOLE_PHRASES.includes(phrase));
+  const half = isWhole && findPrefixedFood('half', food, names);
+  return half ? { food: half, quantity: { ...quantity, count: quantity.count * 2 } } : undefined;
 }

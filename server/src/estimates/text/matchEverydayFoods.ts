@@ -1,7 +1,7 @@
 import type { NameIndex } from '../../foods/bundled/nameIndex';
 import { combineFoods } from './compounds';
 import { parseDishQuantity } from './dishQuantity';
-import { findFractionCut, findSugarFreeDrink } from './foodVariants';
+import { findCut, findSugarFreeDrink } from './foodVariants';
 import type { MatchedFood } from './portionSize';
 import type { FoodTerm, Term } from './terms';
 import { getUsualPortion } from './unitWeights';
@@ -28,8 +28,8 @@ export function matchEverydayFoods(terms: Term[], names: NameIndex): MatchedFood
   return dishes.map((dish) => {
     const { food, phrase, isPlural } = dish;
     if (dish !== mainDish) return { food, phrase, isPlural };
-    const cut = findFractionCut(food, terms, names);
-    if (cut) return { food: cut, phrase, isPlural };
+    const cut = findCut(food, terms, names);
+    if (cut) return { ...cut, phrase, isPlural };
     return { food, phrase, isPlural, quantity: parseDishQuantity(terms, dish) };
   });
 }
