@@ -1,10 +1,12 @@
+import { resolveRetraction } from './retractions';
 import { isNounTerm, type Term } from './terms';
 
 /** Replaces "no bun" and "without cheese or mayo" with one exclusion per food. */
 export function resolveNegations(terms: Term[]): Term[] {
   const resolvedTerms: Term[] = [];
   let state: 'affirming' | 'negating' | 'afterNegatedNoun' = 'affirming';
-  for (const term of terms) {
+  for (const [index, typedTerm] of terms.entries()) {
+    const term = resolveRetraction(typedTerm, terms[index + 1], resolvedTerms);
     const isOr = term.kind === 'link' && term.link === 'or';
     if (term.kind === 'negation' || (state === 'afterNegatedNoun' && isOr)) {
       state = 'negating';

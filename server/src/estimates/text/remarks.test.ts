@@ -51,6 +51,8 @@ test.each([
   ['2 eggs and toast, only ate 1 egg', [50, 26]],
   ['cheeseburger and fries, left the fries', [180]],
   ["cheeseburger and fries, didn't eat the fries", [180]],
+  ['cheeseburger and fries, no fries', [180]],
+  ['cheeseburger and fries hold the fries', [180]],
   ['cheeseburger, fries and a coke, left the fries and the coke', [180]],
   ['cheeseburger and fries, ate half the burger', [90, 115]],
   ['cheeseburger and fries, ate the burger and half the fries', [180, 58]],
@@ -81,8 +83,19 @@ test.each([
   ['burger and fries', 'only ate the burger'],
   ['burger and fries', 'ate half the bun'],
   ['burger and fries', 'left the salad'],
+  ['cheese, crackers and a salad', 'no cheese'],
 ])('after "%s", the ambiguous "%s" is unmatched', async (meal, remark) => {
   const { grams } = await estimateMeal(meal);
 
   expect(await estimateMeal(`${meal}, ${remark}`)).toEqual({ grams, unmatched: [remark] });
+});
+
+// A burrito bowl weighs 340 g, with 93 g of rice.
+test.each([
+  ['coffee with milk, tea no milk', [355, 30, 296]],
+  ['coffee, no sugar, tea, no sugar', [355, 296]],
+  ['100 g rice and a burrito bowl, no rice', [100, 247]],
+  ['fries, then a cheeseburger, no fries', [115, 180]],
+])('the negation in "%s" spares the earlier foods', async (text, expectedGrams) => {
+  expect(await estimateMeal(text)).toEqual({ grams: expectedGrams, unmatched: [] });
 });
