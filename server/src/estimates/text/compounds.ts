@@ -97,5 +97,7 @@ export function combineFoods(foodTerms: FoodTerm[], names: NameIndex): FoodTerm[
   const modifierIndex = foodTerms.slice(0, -1).findLastIndex(({ isPlural }) => isPlural) + 1;
   const modifiers = foodTerms.slice(modifierIndex, -1);
   const food = head && modifiers.length > 0 && buildCompound(modifiers, head, names);
-  return food ? [...foodTerms.slice(0, modifierIndex), { ...head, food }] : foodTerms;
+  if (!food) return foodTerms;
+  const phrase = joinPhrases([...modifiers, head], ' ');
+  return [...foodTerms.slice(0, modifierIndex), { ...head, food, phrase }];
 }

@@ -16,6 +16,8 @@ test.each([
     { 'White bread': 56, Ham: 50, Cheddar: 21 },
   ],
   ['sandwich with 100 g turkey', { 'Sandwich bread': 58, 'Roast turkey': 100 }],
+  ['wrap with chicken and lettuce', { 'Tortilla wrap': 65, Chicken: 85, Lettuce: 18 }],
+  ['sandwich with ham and a sausage roll', { 'Sandwich bread': 58, Ham: 56, 'Sausage roll': 115 }],
   ['smoothie (1 banana, 1 cup milk)', { Banana: 120, 'Milk (2%)': 244 }],
 ])('the contents of "%s" replace the default ones', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toEqual(expectedGrams);
@@ -24,6 +26,8 @@ test.each([
 // An omelet weighs 58 g per egg.
 test.each([
   ['omelette with 3 eggs', { Omelet: 174 }],
+  ['2 omelettes with 4 eggs', { Omelet: 232 }],
+  ['2 omelettes with 2 eggs each', { Omelet: 232 }],
   ['omelette (3 eggs, cheese, ham) and toast', { Omelet: 174, Cheddar: 21, Ham: 56, Toast: 26 }],
 ])('the eggs of "%s" size the omelet', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toEqual(expectedGrams);
@@ -37,11 +41,21 @@ test('a measured main ingredient replaces that of the recipe', async () => {
   });
 });
 
+test('counted rashers replace the bacon of a bacon sandwich', async () => {
+  // The sandwich has 60 g of bread.
+  expect(await estimateGrams('bacon sandwich with 2 rashers')).toEqual({
+    'Bacon sandwich (rasher listed separately)': 60,
+    'Back bacon': 46,
+  });
+});
+
 test.each([
   ['turkey sandwich with extra turkey', { 'Turkey sandwich': 135 }],
   ['mac and cheese with a glass of milk', { 'Macaroni and cheese': 220 }],
   ['chicken salad with 6 chicken nuggets', { 'Chicken salad': 112 }],
   ['sandwich with chips', { 'Ham and cheese sandwich': 135 }],
+  ['sandwich with baby carrots', { 'Ham and cheese sandwich': 135 }],
+  ['salmon wrap with avocado', { 'Wrap (salmon)': 150 }],
   ['chili: 200g, kidney beans: 100g', { Chili: 200 }],
 ])('the dish in "%s" keeps its recipe', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toMatchObject(expectedGrams);

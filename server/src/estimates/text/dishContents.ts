@@ -5,6 +5,7 @@ import { getPortion, type MatchedFood } from './portionSize';
 import {
   areInterchangeable,
   isEverydayFood,
+  isInCategory,
   removeIngredient,
   substituteIngredient,
 } from './recipeEdits';
@@ -15,6 +16,8 @@ export interface LinkedMatch extends MatchedFood {
   link: Link;
   /** Whether the food is on top of what a recipe holds: "with extra cheese". */
   isExtra: boolean;
+  /** Whether the quantity is that of one dish among several: "with 2 eggs each". */
+  isPerDish: boolean;
 }
 
 const CUT_NOUNS = ['breast', 'fillet', 'thigh'];
@@ -29,7 +32,9 @@ function findMeasuredIngredient(
   const { food: added, phrase, link } = addition;
   if (!isEverydayFood(added)) return undefined;
   const noun = phrase.split(' ').findLast((word) => !CUT_NOUNS.includes(word)) ?? phrase;
-  const isInDishName = splitWords(dish.name).includes(noun);
+  const isInDishName = splitWords(dish.name).some(
+    (word) => word === noun || isInCategory(added, word),
+  );
   const { grams } = getPortion(addition, []);
   return dish.ingredients.find((ingredient, index) => {
     const isSame = areInterchangeable(ingredient.food, added);
@@ -46,11 +51,11 @@ function absorbAddition(dish: LinkedMatch, addition: LinkedMatch): LinkedMatch |
   if (addition.revision || !isEverydayFood(dish.food) || !isEverydayFood(addition.food))
     return undefined;
   // An omelet has a portion "1 egg", so "omelet with 3 eggs" is sized like "3 egg omelet".
-  if (quantity && !quantity.unit && !addition.isExtra && findPortion(dish.food, phrase))
-    return {
-      ...dish,
-      quantity: { count: quantity.count * (dish.quantity?.count ?? 1), unit: phrase },
-    };
+  if (quantity && !quantity.unit && !addition.isExtra && findPortion(dish.food, phrase)) {
+    const dishCount = dish.quantity?.count ?? 1;
+    const factor = addition.isPerDish ? dishCount : Math.min(dishCount, 1);
+    return { ...dish, quantity: { count: quantity.count * factor, unit: phrase } };
+  }
   if (quantity && link !== 'on') return undefined;
   const food = substituteIngredient(dish.food, addition.food);
   return food && { ...dish, food };

@@ -22,6 +22,11 @@ const FILLINGS = splitPhrases(`
   mushroom, onion, peanut butter, pepperoni, pork, potato, pumpkin, ricotta, salami, salmon,
   sausage, shrimp, spinach, steak, tofu, tomato, tuna, turkey, vegetable`);
 
+/** After "sandwich with", these are served beside it, although they match `FILLINGS`. */
+const SIDE_DISHES = splitPhrases(`
+  baked bean, boiled egg, broccoli, carrot, cauliflower, cottage cheese, green bean, potato,
+  string cheese`);
+
 const MIXED_DISHES = splitPhrases(`
   biryani, bowl, burrito, casserole, chili, chow mein, curry, dumpling, empanada, enchilada,
   fajita, frittata, gyro, jerky, kebab, korma, laksa, lasagna, masala, meatball, meatloaf,
@@ -63,6 +68,10 @@ export function isBrandedFood(phrase: string): boolean {
 
 export function isFilling(phrase: string): boolean {
   return endsWithAny(phrase, FILLINGS);
+}
+
+export function isSideDish(phrase: string): boolean {
+  return endsWithAny(phrase, SIDE_DISHES);
 }
 
 export function isMixedDish(phrase: string): boolean {

@@ -8,8 +8,8 @@ export const STOP_WORDS = `
   style, total, rare, well done, medium rare, neat, on the rocks, on the side, on top, to go`;
 
 export const COURSE_PHRASES = `
-  then, and then, also, after, followed by, later, tonight, this afternoon, this evening,
-  breakfast, brunch, lunch, dinner, supper, snack, dessert, for tea`;
+  then, and then, also, after, followed by, later, tonight, this morning, this afternoon,
+  this evening, breakfast, brunch, lunch, dinner, supper, snack, dessert, for tea`;
 
 export const EATING_VERBS = [
   'ate',

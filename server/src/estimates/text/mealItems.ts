@@ -64,7 +64,8 @@ export function buildMealItems(
   return groupByDish(mentions).flatMap((group, groupIndex) => {
     const linkedMatches = group.flatMap(({ matches, link, terms }) => {
       const isExtra = terms.some(({ phrase }) => phrase === 'extra');
-      return matches.map((match) => ({ ...match, link, isExtra }));
+      const isPerDish = terms.some(({ kind }) => kind === 'each');
+      return matches.map((match) => ({ ...match, link, isExtra, isPerDish }));
     });
     const matches = absorbIngredients(
       dropDefaultContents(linkedMatches, foodsByPhrase).map((match) =>

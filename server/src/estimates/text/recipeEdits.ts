@@ -9,6 +9,7 @@ import { getUsualPortion } from './unitWeights';
 
 /** Within one of these categories, any food stands for the one in a recipe. */
 const CATEGORY_NOUNS = [
+  'bacon',
   'bread',
   'cheese',
   'dressing',

@@ -66,6 +66,7 @@ test.each([
 test.each([
   '2 eggs, ate another egg',
   '2 eggs for breakfast, ate 1 egg for lunch',
+  '2 eggs this morning, had an egg at night',
   '2 eggs at 8, had an egg at 11',
   'I had 2 eggs and I had an egg',
 ])('"%s" adds a further food', async (text) => {
