@@ -14,10 +14,12 @@ import { isInCategory } from './recipeEdits';
 import type { FoodTerm, Term } from './terms';
 import { getUsualPortion } from './unitWeights';
 
+export type NamedFood = Pick<FoodTerm, 'food' | 'phrase'>;
+
 const MAX_FILLING_GRAMS = 85;
 const MAX_FILLING_TO_BASE_RATIO = 1.5;
 
-function joinPhrases(terms: Term[], separator: string): string {
+function joinPhrases(terms: Pick<Term, 'phrase'>[], separator: string): string {
   return terms.map(({ phrase }) => phrase).join(separator);
 }
 
@@ -37,7 +39,7 @@ export function joinFillings(terms: Term[]): Term[] {
   });
 }
 
-function buildFilledDish(fillings: FoodTerm[], dish: FoodTerm, base: EverydayFood): EverydayFood {
+function buildFilledDish(fillings: NamedFood[], dish: NamedFood, base: EverydayFood): EverydayFood {
   const baseGrams = getUsualPortion(base).grams;
   const maxGrams = Math.min(MAX_FILLING_GRAMS, baseGrams * MAX_FILLING_TO_BASE_RATIO);
   const ingredients = [
@@ -65,17 +67,19 @@ function isCategoryOf(head: FoodTerm, brand: FoodTerm): boolean {
 }
 
 /** Returns the one food that `modifiers` and `head` name together, if they are not just a list. */
-function buildCompound(
-  modifiers: FoodTerm[],
-  head: FoodTerm,
-  { foodsByPhrase }: NameIndex,
+export function buildCompound(
+  modifiers: NamedFood[],
+  head: NamedFood,
+  { foodsByPhrase, findByWords }: NameIndex,
 ): EverydayFood | undefined {
   const phrases = modifiers.map(({ phrase }) => phrase);
   const [firstPhrase = ''] = phrases;
+  const tableFood = findByWords([...phrases, head.phrase].flatMap((phrase) => phrase.split(' ')));
+  if (tableFood) return tableFood;
 
   const base = foodsByPhrase.get(BASE_BY_FILLED_DISH.get(head.phrase) ?? '');
   if (base) return buildFilledDish(modifiers, head, base);
-  if (isFilledDish(head.phrase) && isFilling(firstPhrase))
+  if (isFilledDish(head.phrase) && !isMixedDish(head.phrase) && isFilling(firstPhrase))
     return buildFilledDish(modifiers, head, head.food);
 
   const isVariety =

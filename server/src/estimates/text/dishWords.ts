@@ -16,13 +16,16 @@ const FLAVORED_FOODS = splitPhrases(`
 const BRANDED_FOODS = splitPhrases(`
   bar, beer, biscuit, cereal, cookie, cracker, drink, noodle, shake, soda, wine, yogurt`);
 
-const FILLINGS = splitPhrases(`
-  avocado, bacon, bean, beef, brie, broccoli, carrot, cauliflower, cheddar, cheese, chicken,
-  chickpea, chorizo, crab, egg, feta, fish, ham, hummus, lamb, leek, lentil, meat, mozzarella,
-  mushroom, onion, peanut butter, pepperoni, pork, potato, pumpkin, ricotta, salami, salmon,
-  sausage, shrimp, spinach, steak, tofu, tomato, tuna, turkey, vegetable`);
+const MAIN_FILLINGS = splitPhrases(`
+  beef, brisket, carne asada, carnitas, chicken, chorizo, crab, fish, ham, lamb, meat, mince,
+  pepperoni, pork, salami, salmon, shrimp, steak, tofu, tuna, turkey`);
 
-/** After "sandwich with", these are served beside it, although they match `FILLINGS`. */
+const OTHER_FILLINGS = splitPhrases(`
+  avocado, bacon, bean, brie, broccoli, carrot, cauliflower, cheddar, cheese, chickpea, egg, feta,
+  hummus, leek, lentil, mozzarella, mushroom, onion, peanut butter, potato, pumpkin, ricotta,
+  sausage, spinach, tomato, vegetable`);
+
+/** After "sandwich with", these are served beside it, although they end with a filling. */
 const SIDE_DISHES = splitPhrases(`
   baked bean, boiled egg, broccoli, carrot, cauliflower, cottage cheese, green bean, potato,
   string cheese`);
@@ -31,7 +34,7 @@ const MIXED_DISHES = splitPhrases(`
   biryani, bowl, burrito, casserole, chili, chow mein, curry, dumpling, empanada, enchilada,
   fajita, frittata, gyro, jerky, kebab, korma, laksa, lasagna, masala, meatball, meatloaf,
   nugget, omelet, pad thai, pasty, pho, pie, pizza, quesadilla, quiche, ramen, ravioli, samosa,
-  schnitzel, shawarma, soup, stew, stir fry, sushi, tamale`);
+  schnitzel, shawarma, soup, stew, stir fry, sushi, sushi roll, tamale`);
 
 /** What holds the fillings of each dish that is assembled from them. */
 export const BASE_BY_FILLED_DISH = new Map(
@@ -50,6 +53,14 @@ export const BASE_BY_FILLED_DISH = new Map(
 /** Names that say nothing about the contents, so that listed contents replace the table's. */
 const CONTAINER_DISHES = splitPhrases('panini, sandwich, shake, smoothie, sub, toastie, wrap');
 
+/** Names whose row assumes a main filling, so that a named one replaces it. */
+const DISHES_WITH_DEFAULT_FILLING = splitPhrases('burrito, enchilada, soft taco, sushi roll, taco');
+
+const DISHES_WITH_VARIETIES = [
+  ...DISHES_WITH_DEFAULT_FILLING,
+  ...splitPhrases('burger, panini, pizza, quesadilla, sandwich, sub, toastie, wrap'),
+];
+
 function endsWithAny(phrase: string, nouns: string[]): boolean {
   return nouns.some((noun) => ` ${phrase}`.endsWith(` ${noun}`));
 }
@@ -66,8 +77,12 @@ export function isBrandedFood(phrase: string): boolean {
   return endsWithAny(phrase, BRANDED_FOODS);
 }
 
+export function isMainFilling(phrase: string): boolean {
+  return endsWithAny(phrase, MAIN_FILLINGS);
+}
+
 export function isFilling(phrase: string): boolean {
-  return endsWithAny(phrase, FILLINGS);
+  return isMainFilling(phrase) || endsWithAny(phrase, OTHER_FILLINGS);
 }
 
 export function isSideDish(phrase: string): boolean {
@@ -84,4 +99,12 @@ export function isFilledDish(phrase: string): boolean {
 
 export function isContainerDish(phrase: string): boolean {
   return CONTAINER_DISHES.includes(phrase);
+}
+
+export function hasDefaultFilling(phrase: string): boolean {
+  return DISHES_WITH_DEFAULT_FILLING.includes(phrase);
+}
+
+export function hasVarieties(phrase: string): boolean {
+  return DISHES_WITH_VARIETIES.includes(phrase);
 }

@@ -1,8 +1,10 @@
 import type { MealItem } from '@weektide/core/records/food';
+import type { NameIndex } from '../../foods/bundled/nameIndex';
 import type { EverydayFood } from '../../foods/bundled/recipe';
 import { buildMealItem } from '../buildEstimate';
 import { dropDefaultContents } from './containerDishes';
 import { absorbIngredients, type LinkedMatch } from './dishContents';
+import { selectVariety } from './dishVarieties';
 import { getEatenPortion } from './eatenPortion';
 import type { Link } from './grammar';
 import type { MatchedMention } from './matchMention';
@@ -57,10 +59,8 @@ function getContextUnits(match: LinkedMatch, dish: LinkedMatch, isFirstFood: boo
 }
 
 /** Applies each mention's relation to its neighbors, and weighs the resulting foods. */
-export function buildMealItems(
-  mentions: MatchedMention[],
-  foodsByPhrase: Map<string, EverydayFood>,
-): MealItem[] {
+export function buildMealItems(mentions: MatchedMention[], names: NameIndex): MealItem[] {
+  const { foodsByPhrase } = names;
   return groupByDish(mentions).flatMap((group, groupIndex) => {
     const linkedMatches = group.flatMap(({ matches, link, terms }) => {
       const isExtra = terms.some(({ phrase }) => phrase === 'extra');
@@ -68,7 +68,7 @@ export function buildMealItems(
       return matches.map((match) => ({ ...match, link, isExtra, isPerDish }));
     });
     const matches = absorbIngredients(
-      dropDefaultContents(linkedMatches, foodsByPhrase).map((match) =>
+      dropDefaultContents(selectVariety(linkedMatches, names), foodsByPhrase).map((match) =>
         applyExclusions(match, group, foodsByPhrase),
       ),
     );

@@ -19,7 +19,7 @@ function markApplied(remark: MatchedMention, edits: FoodEdits): MatchedMention {
   };
 }
 
-function markUnmatched(text: string, mention: MatchedMention): MatchedMention {
+export function markUnmatched(text: string, mention: MatchedMention): MatchedMention {
   const terms = mention.verbTerm ? [mention.verbTerm, ...mention.terms] : mention.terms;
   const start = Math.min(...terms.map((term) => term.start));
   const end = Math.max(...terms.map((term) => term.end));

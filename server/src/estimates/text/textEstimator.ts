@@ -5,6 +5,7 @@ import { buildNameQuery, findClosestName } from '../../foods/bundled/closestName
 import type { FoodEntry } from '../../foods/foodEntry';
 import { buildEstimate } from '../buildEstimate';
 import type { TextEstimator } from '../estimator';
+import { resolveBreakdowns } from './breakdowns';
 import { capitalizeText } from './capitalizeText';
 import { joinFillings } from './compounds';
 import { linkContents } from './contentLists';
@@ -58,7 +59,8 @@ export function createTextEstimator(
   searchImportedFoods: ImportedFoodSearch,
 ): TextEstimator {
   const lexicon = buildLexicon(bundledFoods);
-  const { foodsByPhrase } = bundledFoods.everydayNames;
+  const { everydayNames } = bundledFoods;
+  const { foodsByPhrase } = everydayNames;
 
   return {
     async estimate(input, signal) {
@@ -77,9 +79,13 @@ export function createTextEstimator(
         matchedMentions.push({ ...mention, ...result });
       }
 
-      const resolvedMentions = resolveRemarks(text, matchedMentions);
+      const resolvedMentions = resolveBreakdowns(
+        text,
+        resolveRemarks(text, matchedMentions),
+        everydayNames,
+      );
       const unmatched = resolvedMentions.flatMap((mention) => mention.unmatched);
-      const items = buildMealItems(resolvedMentions, foodsByPhrase).filter(
+      const items = buildMealItems(resolvedMentions, everydayNames).filter(
         ({ grams }) => grams !== 0,
       );
       return buildEstimate(getMealName(text, items, unmatched), items, unmatched);
