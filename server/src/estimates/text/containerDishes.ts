@@ -1,5 +1,6 @@
 import type { EverydayFood } from '../../foods/bundled/recipe';
 import { splitWords } from '../../foods/bundled/tokens';
+import { blendContents, isBlendedDrink } from './blendedDrinks';
 import type { LinkedMatch } from './dishContents';
 import { BASE_BY_FILLED_DISH, isContainerDish, isFilling, isFlavor, isSideDish } from './dishWords';
 import { isEverydayFood, isInCategory } from './recipeEdits';
@@ -19,6 +20,7 @@ export function dropDefaultContents(
   foodsByPhrase: Map<string, EverydayFood>,
 ): LinkedMatch[] {
   const [dish, ...additions] = matches;
+  if (dish && isBlendedDrink(dish)) return blendContents(dish, additions);
   if (!dish || !isContainerDish(dish.phrase)) return matches;
   const base = foodsByPhrase.get(BASE_BY_FILLED_DISH.get(dish.phrase) ?? '');
   const contents = additions.filter(({ link }) => link === 'contents');

@@ -60,3 +60,30 @@ test.each([
 ])('the dish in "%s" keeps its recipe', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toMatchObject(expectedGrams);
 });
+
+test.each([
+  [
+    'smoothie with banana, spinach and almond milk',
+    { Banana: 120, Spinach: 30, 'Almond milk (unsweetened)': 244 },
+  ],
+  ['smoothie with 1 banana, 1 cup milk and toast', { Banana: 120, 'Milk (2%)': 244, Toast: 26 }],
+  ['smoothie with banana and milk, drank half', { Banana: 60, 'Milk (2%)': 122 }],
+])('the drink in "%s" is the sum of its contents', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+test.each([
+  ['smoothie (mango, pineapple)', { 'Fruit smoothie (mango, pineapple)': 340 }],
+  ['400 g smoothie with banana and milk', { 'Fruit smoothie (banana, milk)': 400 }],
+  ['mango smoothie with kale and milk', { 'Fruit smoothie (mango, kale, milk)': 340 }],
+])('"%s" is one drink', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});
+
+test.each([
+  ['smoothie with protein powder', { 'Fruit smoothie': 340, 'Protein powder': 30 }],
+  ['smoothie with an apple', { 'Fruit smoothie': 340, Apple: 190 }],
+  ['smoothie with toast and milk', { 'Fruit smoothie': 340, Toast: 26, 'Milk (2%)': 244 }],
+])('"%s" adds to the drink', async (text, expectedGrams) => {
+  expect(await estimateGrams(text)).toEqual(expectedGrams);
+});

@@ -51,7 +51,7 @@ export const BASE_BY_FILLED_DISH = new Map(
 );
 
 /** Names that say nothing about the contents, so that listed contents replace the table's. */
-const CONTAINER_DISHES = splitPhrases('panini, sandwich, shake, smoothie, sub, toastie, wrap');
+const CONTAINER_DISHES = splitPhrases('panini, sandwich, sub, toastie, wrap');
 
 /** Names whose row assumes a main filling, so that a named one replaces it. */
 const DISHES_WITH_DEFAULT_FILLING = splitPhrases('burrito, enchilada, soft taco, sushi roll, taco');
@@ -61,7 +61,7 @@ const DISHES_WITH_VARIETIES = [
   ...splitPhrases('burger, panini, pizza, quesadilla, sandwich, sub, toastie, wrap'),
 ];
 
-function endsWithAny(phrase: string, nouns: string[]): boolean {
+export function endsWithAny(phrase: string, nouns: string[]): boolean {
   return nouns.some((noun) => ` ${phrase}`.endsWith(` ${noun}`));
 }
 

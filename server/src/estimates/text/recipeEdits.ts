@@ -37,13 +37,15 @@ export function areInterchangeable(first: EverydayFood, second: EverydayFood): b
   );
 }
 
+export function addNote(name: string, note: string): string {
+  return name.endsWith(')') ? `${name.slice(0, -1)}, ${note})` : `${name} (${note})`;
+}
+
 function rebuildDish(dish: EverydayFood, note: string, ingredients: Ingredient[]): EverydayFood {
   const weightRatio = sumGrams(ingredients) / sumGrams(dish.ingredients);
   return {
     ...dish,
-    name: dish.name.endsWith(')')
-      ? `${dish.name.slice(0, -1)}, ${note})`
-      : `${dish.name} (${note})`,
+    name: addNote(dish.name, note),
     portions: dish.portions.map(({ label, grams }) => ({ label, grams: grams * weightRatio })),
     per100G: mixNutrients(ingredients),
     ingredients,
