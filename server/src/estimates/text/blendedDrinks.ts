@@ -9,21 +9,21 @@ const BLENDED_DRINKS = splitPhrases('shake, smoothie');
 const LIQUIDS = splitPhrases('juice, kefir, milk, water, yogurt');
 /** The table's drink already accounts for these, as it does for a liquid. */
 const BASE_INGREDIENTS = splitPhrases(`
-  apple, banana, berry, blackberry, blueberry, cherry, chocolate, cucumber, fruit, ice, ice cream,
-  kale, kiwi, mango, orange, peach, pineapple, raspberry, spinach, strawberry`);
-const ADD_INS = splitPhrases(
-  'avocado, butter, chia, cocoa, collagen, date, flax, flaxseed, oats, powder, protein, seed, whey',
-);
+  apple, banana, beet, berry, blackberry, blueberry, carrot, celery, cherry, chocolate, cucumber,
+  fruit, ice, ice cream, kale, kiwi, mango, orange, peach, pineapple, raspberry, spinach,
+  strawberry`);
+const ADD_INS = splitPhrases(`
+  avocado, butter, chia, cocoa, collagen, cottage cheese, date, flax, flaxseed, oats, powder,
+  protein, seed, weet-bix, weetabix, whey`);
 
 function isLiquid({ phrase }: MatchedFood): boolean {
   return endsWithAny(phrase, LIQUIDS);
 }
 
-/** Whether the food is a smoothie or shake without a recipe in which to substitute its contents. */
+/** Whether `food` is a smoothie or plain "shake" with no recipe in which to substitute contents. */
 export function isBlendedDrink({ food, phrase }: Pick<MatchedFood, 'food' | 'phrase'>): boolean {
-  return (
-    endsWithAny(phrase, BLENDED_DRINKS) && isEverydayFood(food) && food.ingredients.length === 0
-  );
+  const isBlended = BLENDED_DRINKS.includes(phrase) || phrase.endsWith(' smoothie');
+  return isBlended && isEverydayFood(food) && food.ingredients.length === 0;
 }
 
 export function isBlendable(phrase: string): boolean {

@@ -36,6 +36,7 @@ function resolveFirstBreakdown(
   if (!fillings.some(({ phrase }) => isMainFilling(phrase))) return mentions;
 
   const totalCount = parts.reduce((total, part) => total + getFillingCount(part), 0);
+  if (totalCount > quantity.count) return mentions;
   // After "ate 1", it is unknown which of the varieties was eaten.
   if (totalCount !== quantity.count || dish.revision) {
     const isBreakdown = totalCount === quantity.count || hasDefaultFilling(dish.phrase);

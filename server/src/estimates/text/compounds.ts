@@ -96,7 +96,7 @@ export function combineFoods(foodTerms: FoodTerm[], names: NameIndex): FoodTerm[
   const head = foodTerms.at(-1);
   const hasOnlyFlavors = foodTerms.slice(1, -1).every(({ phrase }) => isFlavor(phrase));
   if (first && head && first !== head && hasOnlyFlavors && isCategoryOf(head, first))
-    return [{ ...head, food: first.food }];
+    return [{ ...head, food: first.food, phrase: joinPhrases(foodTerms, ' ') }];
 
   const modifierIndex = foodTerms.slice(0, -1).findLastIndex(({ isPlural }) => isPlural) + 1;
   const modifiers = foodTerms.slice(modifierIndex, -1);

@@ -7,6 +7,8 @@ const LIST_PATTERN = /^ *(?:\([^)]*|:.*?(?=[;\n]|\. \p{Lu}|$))/u;
 
 /** Returns the offset at which "with banana, milk and toast" stops listing a drink's contents. */
 function findBlendEnd(laterTerms: Term[]): number {
+  const [first] = laterTerms;
+  if (first?.phrase !== 'with' && first?.kind !== 'food') return 0;
   let end = 0;
   for (const term of laterTerms) {
     if (term.kind === 'food' && !isBlendable(term.phrase)) return end;
@@ -24,9 +26,9 @@ function findBlendEnd(laterTerms: Term[]): number {
 function findListEnd(text: string, dish: Term, laterTerms: Term[]): number {
   if (dish.kind !== 'food') return 0;
   const isBlended = isBlendedDrink(dish);
-  if (isBlended && laterTerms[0]?.phrase === 'with') return findBlendEnd(laterTerms);
   if (dish.food.ingredients.length === 0 && !isContainerDish(dish.phrase) && !isBlended) return 0;
   const listEnd = dish.end + (LIST_PATTERN.exec(text.slice(dish.end))?.[0].length ?? 0);
+  if (isBlended && listEnd === dish.end) return findBlendEnd(laterTerms);
   // "Chili: 200 g, rice: 100 g" states the dish's weight, not its contents.
   const first = laterTerms.find(({ kind }) => ['food', 'link', 'verb'].includes(kind));
   return first?.kind === 'food' && first.end <= listEnd ? listEnd : 0;

@@ -56,6 +56,7 @@ test.each([
   ['sandwich with chips', { 'Ham and cheese sandwich': 135 }],
   ['sandwich with baby carrots', { 'Ham and cheese sandwich': 135 }],
   ['salmon wrap with avocado', { 'Wrap (salmon)': 150 }],
+  ['ensure shake with banana and milk', { 'Nutrition shake': 250 }],
   ['chili: 200g, kidney beans: 100g', { Chili: 200 }],
 ])('the dish in "%s" keeps its recipe', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toMatchObject(expectedGrams);
@@ -67,6 +68,8 @@ test.each([
     { Banana: 120, Spinach: 30, 'Almond milk (unsweetened)': 244 },
   ],
   ['smoothie with 1 banana, 1 cup milk and toast', { Banana: 120, 'Milk (2%)': 244, Toast: 26 }],
+  ['toast with a smoothie (banana, milk)', { Toast: 26, Banana: 120, 'Milk (2%)': 244 }],
+  ['smoothie banana spinach milk', { Banana: 120, Spinach: 30, 'Milk (2%)': 244 }],
   ['smoothie with banana and milk, drank half', { Banana: 60, 'Milk (2%)': 122 }],
 ])('the drink in "%s" is the sum of its contents', async (text, expectedGrams) => {
   expect(await estimateGrams(text)).toEqual(expectedGrams);

@@ -44,6 +44,7 @@ test.each([
   ['2 tacos with rice', { 'Beef taco': 190, 'White rice': 120 }],
   ['2 tacos with extra beef', { 'Beef taco': 190, Beef: 85 }],
   ['2 tacos, 1 egg, 1 avocado', { 'Beef taco': 190, Egg: 50, Avocado: 150 }],
+  ['2 tacos, 3 chicken', { 'Beef taco': 190, Chicken: 255 }],
   ['2 tacos, 2 oz chicken', { 'Beef taco': 190, Chicken: 57 }],
 ])('"%s" lists further foods', async (text, expectedGrams) => {
   expect(await estimateMeal(text)).toEqual({ grams: expectedGrams, unmatched: [] });

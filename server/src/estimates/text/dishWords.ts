@@ -43,6 +43,7 @@ export const BASE_BY_FILLED_DISH = new Map(
     panini: 'ciabatta',
     roll: 'bread roll',
     sandwich: 'sandwich bread',
+    'street taco': 'corn tortilla',
     sub: 'sub roll',
     taco: 'corn tortilla',
     toastie: 'sandwich bread',
@@ -54,7 +55,9 @@ export const BASE_BY_FILLED_DISH = new Map(
 const CONTAINER_DISHES = splitPhrases('panini, sandwich, sub, toastie, wrap');
 
 /** Names whose row assumes a main filling, so that a named one replaces it. */
-const DISHES_WITH_DEFAULT_FILLING = splitPhrases('burrito, enchilada, soft taco, sushi roll, taco');
+const DISHES_WITH_DEFAULT_FILLING = splitPhrases(
+  'burrito, enchilada, soft taco, street taco, sushi, sushi roll, taco',
+);
 
 const DISHES_WITH_VARIETIES = [
   ...DISHES_WITH_DEFAULT_FILLING,

@@ -28,8 +28,10 @@ function groupByDish(mentions: MatchedMention[]): MatchedMention[][] {
     const group = groups.at(-1);
     const isAddition = ['with', 'on', 'contents'].includes(mention.link);
     const hasOpenList = group && group.length > 1 && group.at(-1)?.link !== 'contents';
-    const isInList = hasOpenList && continuesList(mention, mentions[index + 1]?.link);
-    if (group && (isAddition || isInList)) group.push(mention);
+    const nextLink = mentions[index + 1]?.link;
+    const isInList = hasOpenList && continuesList(mention, nextLink);
+    const hasContents = nextLink === 'contents' && mention.link !== 'contents';
+    if (group && !hasContents && (isAddition || isInList)) group.push(mention);
     else groups.push([mention]);
   }
   return groups;

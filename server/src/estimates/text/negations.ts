@@ -6,7 +6,7 @@ export function resolveNegations(terms: Term[]): Term[] {
   const resolvedTerms: Term[] = [];
   let state: 'affirming' | 'negating' | 'afterNegatedNoun' = 'affirming';
   for (const [index, typedTerm] of terms.entries()) {
-    const term = resolveRetraction(typedTerm, terms[index + 1], resolvedTerms);
+    const term = resolveRetraction(typedTerm, resolvedTerms, terms.slice(index + 1));
     const isOr = term.kind === 'link' && term.link === 'or';
     if (term.kind === 'negation' || (state === 'afterNegatedNoun' && isOr)) {
       state = 'negating';

@@ -94,6 +94,7 @@ test.each([
 // A burrito bowl weighs 340 g, with 93 g of rice.
 test.each([
   ['coffee with milk, tea no milk', [355, 30, 296]],
+  ['coffee with milk, no milk in my tea', [355, 30, 296]],
   ['coffee, no sugar, tea, no sugar', [355, 296]],
   ['100 g rice and a burrito bowl, no rice', [100, 247]],
   ['fries, then a cheeseburger, no fries', [115, 180]],

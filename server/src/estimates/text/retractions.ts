@@ -28,8 +28,11 @@ function findRetractionVerb(negated: FoodTerm, earlierTerms: Term[]): Verb | und
  * Reads "burger and fries, no fries" as "left the fries". With another food in between, the
  * negation may describe that food instead, so it becomes an ambiguous remark.
  */
-export function resolveRetraction(term: Term, next: Term | undefined, earlierTerms: Term[]): Term {
+export function resolveRetraction(term: Term, earlierTerms: Term[], laterTerms: Term[]): Term {
   if (term.kind !== 'negation' || CONTRAST_PHRASES.includes(term.phrase)) return term;
+  const [next, afterNext] = laterTerms;
+  // "No milk in my tea" names the food that it describes.
+  if (afterNext?.kind === 'link' && ['with', 'on'].includes(afterNext.link)) return term;
   const verb = next?.kind === 'food' && findRetractionVerb(next, earlierTerms);
   return verb ? { ...term, kind: 'verb', verb } : term;
 }
