@@ -31,19 +31,16 @@ function resolveFirstBreakdown(
   );
   const parts = endIndex < 0 ? later : later.slice(0, endIndex);
   const rest = later.slice(parts.length);
-  // "2 wraps, 1 egg, 1 tomato" is as likely a list.
+  // "2 burgers, 1 steak" and "2 wraps, 1 egg, 1 tomato" are as likely lists.
+  if (parts.length < 2 && !hasDefaultFilling(dish.phrase)) return mentions;
   const fillings = parts.flatMap(({ matches }) => matches);
   if (!fillings.some(({ phrase }) => isMainFilling(phrase))) return mentions;
 
   const totalCount = parts.reduce((total, part) => total + getFillingCount(part), 0);
   if (totalCount > quantity.count) return mentions;
   // After "ate 1", it is unknown which of the varieties was eaten.
-  if (totalCount !== quantity.count || dish.revision) {
-    const isBreakdown = totalCount === quantity.count || hasDefaultFilling(dish.phrase);
-    return isBreakdown
-      ? [first, ...parts.map((part) => markUnmatched(text, part)), ...rest]
-      : mentions;
-  }
+  if (totalCount !== quantity.count || dish.revision)
+    return [first, ...parts.map((part) => markUnmatched(text, part)), ...rest];
 
   const varieties = parts.map((part): MatchedMention => {
     const share = {

@@ -32,6 +32,7 @@ test.each([
 
 test.each([
   ['3 tacos, 1 chicken 1 fish', { 'Beef taco': 285 }],
+  ['3 burgers, 1 chicken 1 fish', { Hamburger: 495 }],
   ['2 tacos, 1 chicken 1 fish, ate 1 taco', { 'Beef taco': 95 }],
 ])('the breakdown in "%s" differs from the count and is unmatched', async (text, expectedGrams) => {
   expect(await estimateMeal(text)).toEqual({
