@@ -3,11 +3,21 @@ import { chooseOption, pickValue, pressButton, runAndSettle, typeText } from './
 import { launchApp } from './renderApp';
 import { createTestPhone } from './testPhone';
 
-/** From Welcome, signs in to the real `server` with the code that it emails. */
-export async function signInThroughScreens(server, email) {
+async function requestCode(email) {
   await typeText('Email', email);
   await pressButton('Send code');
   await screen.findByText('Check your email');
+}
+
+/** From Welcome, signs in to the stub server. */
+export async function signInToStubServer() {
+  await requestCode('user@example.com');
+  await typeText('Code', '123456');
+}
+
+/** From Welcome, signs in to the real `server` with the code that it emails. */
+export async function signInThroughScreens(server, email) {
+  await requestCode(email);
   await typeText('Code', await server.runCommand('getLatestCode', { email }));
 }
 
@@ -54,16 +64,21 @@ export async function answerOnboarding() {
   await answerActivityStep();
 }
 
+/** Goes from the first question to Today. */
+export async function finishOnboardingWithTrial() {
+  await answerOnboarding();
+  await pressButton('Save my plan');
+  await pressButton('Start free trial');
+  await screen.findByText('Due today');
+  await runAndSettle();
+}
+
 /** Takes a new user of the real `server` from Welcome to Today, on a trial. Returns their phone. */
 export async function signUpThroughScreens(server, email) {
   const phone = createTestPhone({ serverUrl: server.url });
   await launchApp(phone);
   await signInThroughScreens(server, email);
   await screen.findByText('Your medicine');
-  await answerOnboarding();
-  await pressButton('Save my plan');
-  await pressButton('Start free trial');
-  await screen.findByText('Due today');
-  await runAndSettle();
+  await finishOnboardingWithTrial();
   return phone;
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, runAndSettle, typeText } from '../../../test/interactions';
+import { signInToStubServer } from '../../../test/flows';
+import { pressButton, runAndSettle } from '../../../test/interactions';
 import {
   buildPlanRecords,
   createPhoneWithStubServer,
@@ -61,9 +62,7 @@ describe('first sign-in', () => {
   async function signIn(phone) {
     phone.server.addRecords(buildPlanRecords());
     await launchApp(phone);
-    await typeText('Email', 'user@example.com');
-    await pressButton('Send code');
-    await typeText('Code', '123456');
+    await signInToStubServer();
     await screen.findByLabelText('Today tab');
     await runAndSettle();
   }

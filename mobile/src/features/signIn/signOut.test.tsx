@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { CAMERA_PHOTO_URI } from '../../../test/fakes/fakeCameraServices';
+import { signInToStubServer } from '../../../test/flows';
 import {
   answerConfirmation,
   chooseOption,
   openTab,
   pressButton,
   runAndSettle,
-  typeText,
 } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
@@ -39,9 +39,7 @@ test('the next sign-in logs to today, not to the date selected before sign-out',
   await openTab('Settings');
   await pressButton('Sign out');
   await answerConfirmation(phone, true);
-  await typeText('Email', 'user@example.com');
-  await pressButton('Send code');
-  await typeText('Code', '123456');
+  await signInToStubServer();
   await screen.findByLabelText('Today tab');
   await openTab('Today');
 

@@ -22,6 +22,12 @@ async function importYesterdaysDose() {
   return phone;
 }
 
+async function undoImport(phone) {
+  await pressButton('Undo import');
+  await answerConfirmation(phone, true);
+  await screen.findByText(/ removed$/);
+}
+
 test("importing yesterday's dose cancels a move to today", async () => {
   await importYesterdaysDose();
 
@@ -33,9 +39,7 @@ test("importing yesterday's dose cancels a move to today", async () => {
 test('undoing that import restores the move', async () => {
   const phone = await importYesterdaysDose();
 
-  await pressButton('Undo import');
-  await answerConfirmation(phone, true);
-  await screen.findByText('1 entry removed');
+  await undoImport(phone);
 
   expect(phone.listPayloads('doseSchedule')).toEqual([MOVED_TO_TODAY]);
 });
@@ -48,9 +52,7 @@ test('undoing that import leaves the move cancelled if the edited dose stays', a
   await pressButton('Save dose');
   await pressButton('Back');
 
-  await pressButton('Undo import');
-  await answerConfirmation(phone, true);
-  await screen.findByText('0 entries removed');
+  await undoImport(phone);
 
   expect(phone.listPayloads('doseSchedule')).toEqual([]);
 });

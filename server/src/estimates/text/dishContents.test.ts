@@ -1,14 +1,5 @@
 import { expect, test } from 'vitest';
-import { loadBundledFoods } from '../../foods/bundled/bundledFoods';
-import { createTextEstimator } from './textEstimator';
-
-const estimator = createTextEstimator(loadBundledFoods(), async () => []);
-
-/** Returns the rounded grams of each item by its name. */
-async function estimateGrams(text) {
-  const { items } = await estimator.estimate({ text }, new AbortController().signal);
-  return Object.fromEntries(items.map(({ name, grams }) => [name, Math.round(grams)]));
-}
+import { estimateGrams } from '../../../test/textEstimates';
 
 test.each([
   [

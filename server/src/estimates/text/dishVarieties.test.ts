@@ -1,15 +1,5 @@
 import { expect, test } from 'vitest';
-import { loadBundledFoods } from '../../foods/bundled/bundledFoods';
-import { createTextEstimator } from './textEstimator';
-
-const estimator = createTextEstimator(loadBundledFoods(), async () => []);
-
-/** Returns the rounded grams of each item by its name, and the unmatched text. */
-async function estimateMeal(text) {
-  const { items, unmatched } = await estimator.estimate({ text }, new AbortController().signal);
-  const grams = Object.fromEntries(items.map(({ name, grams }) => [name, Math.round(grams)]));
-  return { grams, unmatched };
-}
+import { estimateMeal } from '../../../test/textEstimates';
 
 // A beef taco weighs 95 g, a chicken taco 105 g, a fish taco 115 g and a salmon roll 190 g.
 test.each([

@@ -1,14 +1,5 @@
 import { expect, test } from 'vitest';
-import { loadBundledFoods } from '../../foods/bundled/bundledFoods';
-import { createTextEstimator } from './textEstimator';
-
-const estimator = createTextEstimator(loadBundledFoods(), async () => []);
-
-/** Returns the rounded grams of each item by its name. */
-async function estimateGrams(text) {
-  const { items } = await estimator.estimate({ text }, new AbortController().signal);
-  return Object.fromEntries(items.map(({ name, grams }) => [name, Math.round(grams)]));
-}
+import { estimateGrams, estimateText } from '../../../test/textEstimates';
 
 // An egg weighs 50 g.
 test.each([
@@ -95,7 +86,7 @@ test.each([
   ['30 g protein bar', 30],
   ['20g protein yogurt', 20],
 ])('the grams of "%s" are protein, %d g in all', async (text, expectedProteinG) => {
-  const estimate = await estimator.estimate({ text }, new AbortController().signal);
+  const estimate = await estimateText(text);
 
   expect(estimate.proteinG).toBe(expectedProteinG);
 });

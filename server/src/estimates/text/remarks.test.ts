@@ -1,12 +1,9 @@
 import { expect, test } from 'vitest';
-import { loadBundledFoods } from '../../foods/bundled/bundledFoods';
-import { createTextEstimator } from './textEstimator';
-
-const estimator = createTextEstimator(loadBundledFoods(), async () => []);
+import { estimateText } from '../../../test/textEstimates';
 
 /** Returns the rounded grams of each item, in order, and the unmatched text. */
-async function estimateMeal(text) {
-  const { items, unmatched } = await estimator.estimate({ text }, new AbortController().signal);
+async function estimateOrderedGrams(text) {
+  const { items, unmatched } = await estimateText(text);
   return { grams: items.map(({ grams }) => Math.round(grams)), unmatched };
 }
 
@@ -25,7 +22,7 @@ test.each([
   '12 nuggets for lunch, ate half',
   '8 nuggets, left a quarter',
 ])('"%s" is 6 nuggets', async (text) => {
-  expect(await estimateMeal(text)).toEqual({ grams: [96], unmatched: [] });
+  expect(await estimateOrderedGrams(text)).toEqual({ grams: [96], unmatched: [] });
 });
 
 test.each([
@@ -34,7 +31,7 @@ test.each([
   ['pizza and salad, ate 1 slice', [110, 90]],
   ['200 g steak and fries, left 50 g', [150, 115]],
 ])('the amount in "%s" revises the one food that it fits', async (text, expectedGrams) => {
-  expect(await estimateMeal(text)).toEqual({ grams: expectedGrams, unmatched: [] });
+  expect(await estimateOrderedGrams(text)).toEqual({ grams: expectedGrams, unmatched: [] });
 });
 
 test.each([
@@ -43,7 +40,7 @@ test.each([
   ['steak and a coke, ate half', [85, 370]],
   ['steak and a coke, drank half', [170, 185]],
 ])('the fraction in "%s" covers its course and verb', async (text, expectedGrams) => {
-  expect(await estimateMeal(text)).toEqual({ grams: expectedGrams, unmatched: [] });
+  expect(await estimateOrderedGrams(text)).toEqual({ grams: expectedGrams, unmatched: [] });
 });
 
 // A cheeseburger weighs 180 g, with 55 g of bun, and fries weigh 115 g.
@@ -60,7 +57,7 @@ test.each([
   ['cheeseburger on a bun, left the bun', [125]],
   ['left a third of my cheeseburger', [120]],
 ])('"%s" revises the food that it names', async (text, expectedGrams) => {
-  expect(await estimateMeal(text)).toEqual({ grams: expectedGrams, unmatched: [] });
+  expect(await estimateOrderedGrams(text)).toEqual({ grams: expectedGrams, unmatched: [] });
 });
 
 test.each([
@@ -70,7 +67,7 @@ test.each([
   '2 eggs at 8, had an egg at 11',
   'I had 2 eggs and I had an egg',
 ])('"%s" adds a further food', async (text) => {
-  expect(await estimateMeal(text)).toEqual({ grams: [100, 50], unmatched: [] });
+  expect(await estimateOrderedGrams(text)).toEqual({ grams: [100, 50], unmatched: [] });
 });
 
 test.each([
@@ -86,9 +83,9 @@ test.each([
   ['burger and fries', 'left the salad'],
   ['cheese, crackers and a salad', 'no cheese'],
 ])('after "%s", the ambiguous "%s" is unmatched', async (meal, remark) => {
-  const { grams } = await estimateMeal(meal);
+  const { grams } = await estimateOrderedGrams(meal);
 
-  expect(await estimateMeal(`${meal}, ${remark}`)).toEqual({ grams, unmatched: [remark] });
+  expect(await estimateOrderedGrams(`${meal}, ${remark}`)).toEqual({ grams, unmatched: [remark] });
 });
 
 // A burrito bowl weighs 340 g, with 93 g of rice.
@@ -99,5 +96,5 @@ test.each([
   ['100 g rice and a burrito bowl, no rice', [100, 247]],
   ['fries, then a cheeseburger, no fries', [115, 180]],
 ])('the negation in "%s" spares the earlier foods', async (text, expectedGrams) => {
-  expect(await estimateMeal(text)).toEqual({ grams: expectedGrams, unmatched: [] });
+  expect(await estimateOrderedGrams(text)).toEqual({ grams: expectedGrams, unmatched: [] });
 });

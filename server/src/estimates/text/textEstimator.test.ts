@@ -1,20 +1,12 @@
 import { estimateSchema, MAX_DESCRIPTION_LENGTH } from '@weektide/core/api/food';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { loadBundledFoods } from '../../foods/bundled/bundledFoods';
-import { createTextEstimator } from './textEstimator';
-
-const bundledFoods = loadBundledFoods();
-const bundledEstimator = createTextEstimator(bundledFoods, async () => []);
-
-function estimateText(text, estimator = bundledEstimator) {
-  return estimator.estimate({ text }, new AbortController().signal);
-}
+import { bundledFoods, createTestEstimator, estimateText } from '../../../test/textEstimates';
 
 function createEstimatorWithImport(name) {
   const per100G = { kcal: 200, proteinG: 10, carbsG: 20, fatG: 9, fiberG: null };
   const food = { id: 'usdaSurvey:1', name, per100G, portions: [{ label: '1 cup', grams: 240 }] };
-  return createTextEstimator(bundledFoods, async () => [food]);
+  return createTestEstimator([food]);
 }
 
 test('the estimate is the total of its items', async () => {
@@ -96,7 +88,7 @@ test('unknown foods beyond the first 8 are unmatched without a search', async ()
 });
 
 test('an aborted estimate rejects', async () => {
-  const estimate = bundledEstimator.estimate({ text: 'toast' }, AbortSignal.abort());
+  const estimate = createTestEstimator().estimate({ text: 'toast' }, AbortSignal.abort());
 
   await expect(estimate).rejects.toMatchObject({ name: 'AbortError' });
 });

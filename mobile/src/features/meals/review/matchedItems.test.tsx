@@ -32,6 +32,11 @@ async function openEstimate(unmatched = []) {
   return phone;
 }
 
+async function typeEggGrams(text) {
+  await pressButton('Egg');
+  await typeText('Amount, g', text);
+}
+
 async function pickBagel() {
   await typeText('Search foods', 'bagel');
   await screen.findByRole('button', { name: 'Bagel' });
@@ -40,8 +45,7 @@ async function pickBagel() {
 
 test('a resized item is saved with the new totals', async () => {
   const phone = await openEstimate();
-  await pressButton('Egg');
-  await typeText('Amount, g', '150');
+  await typeEggGrams('150');
 
   await pressButton('Save meal');
 
@@ -100,8 +104,7 @@ test('a food picked for an unmatched part clears its warning', async () => {
 
 test.each(['0', '99999'])('an item weight of "%s" is not saved', async (gramsText) => {
   const phone = await openEstimate();
-  await pressButton('Egg');
-  await typeText('Amount, g', gramsText);
+  await typeEggGrams(gramsText);
 
   await pressButton('Save meal');
 
@@ -110,8 +113,7 @@ test.each(['0', '99999'])('an item weight of "%s" is not saved', async (gramsTex
 
 test('the weight typed for one item does not show in the next', async () => {
   await openEstimate();
-  await pressButton('Egg');
-  await typeText('Amount, g', '200');
+  await typeEggGrams('200');
 
   await pressButton('Toast');
 
@@ -120,8 +122,7 @@ test('the weight typed for one item does not show in the next', async () => {
 
 test('an open item follows a portion change', async () => {
   await openEstimate();
-  await pressButton('Egg');
-  await typeText('Amount, g', '200');
+  await typeEggGrams('200');
 
   await pressButton('Smaller portion');
 
