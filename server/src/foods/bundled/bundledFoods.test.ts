@@ -19,6 +19,12 @@ test.each([
   expect(search(query)[0].name).toBe(expectedName);
 });
 
+test('a search returns no baby food', () => {
+  const names = search('banana').map(({ name }) => name);
+
+  expect(names).not.toContainEqual(expect.stringMatching(/^Babyfood/));
+});
+
 test('a search finds SR28 foods that the everyday table lacks', () => {
   expect(search('quinc').map(({ name }) => name)).toEqual(['Quinces, raw']);
 });

@@ -7,6 +7,8 @@ import { readSr28Foods } from './sr28';
 import { splitWords } from './tokens';
 
 const MAX_RESULT_COUNT = 20;
+/** Our users are adults, and these rows would fill the results for most fruits. */
+const INFANT_FOOD_PATTERN = /^(babyfood|infant formula)/i;
 
 export interface BundledFoods {
   /** Matches prefixes, or else misspellings. Everyday foods precede SR28 foods. */
@@ -24,7 +26,9 @@ export function loadBundledFoods(): BundledFoods {
     everydayFoods.flatMap((food) => [food.name, ...food.aliases].map((name) => ({ name, food }))),
   );
   const searchSr28 = buildFoodSearch(
-    [...sr28Foods.values()].map((food) => ({ name: food.name, food })),
+    [...sr28Foods.values()]
+      .filter(({ name }) => !INFANT_FOOD_PATTERN.test(name))
+      .map((food) => ({ name: food.name, food })),
   );
 
   return {
