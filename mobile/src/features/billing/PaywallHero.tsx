@@ -21,7 +21,7 @@ const HEADLINES: Record<Entitlement, string> = {
 };
 
 const BENEFITS = [
-  'Doses and sites in one tap',
+  'Each dose in one tap',
   'Meals by photo or barcode',
   'Weight, water and side effects',
   'A report for your appointments',

@@ -1,5 +1,5 @@
+import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import History from 'lucide-react-native/icons/history';
-import Syringe from 'lucide-react-native/icons/syringe';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
@@ -8,7 +8,7 @@ import { CardHeader } from '@/design/components/CardHeader';
 import { ListRow, type ListRowContent } from '@/design/components/ListRow';
 
 const SOURCES: ListRowContent[] = [
-  { icon: Syringe, title: 'Doses and side effects', subtitle: 'Shotsy, with its weights' },
+  { icon: BriefcaseMedical, title: 'Doses and side effects', subtitle: 'Shotsy, with its weights' },
   { icon: Utensils, title: 'Meals', subtitle: 'MyFitnessPal, Cronometer, Lose It, MacroFactor' },
   {
     icon: Weight,
